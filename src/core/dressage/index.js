@@ -1,0 +1,17 @@
+export {
+  arenaSize,
+  isPointName,
+  lettersOf,
+  mirrorPointName,
+  pointOf,
+  tappablePoints,
+} from './arena';
+export {
+  MOVEMENTS,
+  fieldOf,
+  movementOf,
+  paceSpeedMps,
+  stepSpeedMps,
+  variantOf,
+} from './movements';
+export {timeRoutine, timeStep} from './timing';
