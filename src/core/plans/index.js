@@ -1,0 +1,2 @@
+export {totalMinutes, withExercise, withoutExercise} from './exercises';
+export {TEMPLATES, findTemplates, planFromTemplate} from './templates';

@@ -1,0 +1,53 @@
+import keyBy from 'lodash/keyBy';
+import catalogue from '../../assets/data/exercises.json';
+import templates from '../../assets/data/templates.json';
+
+const catalogueByKey = keyBy(catalogue, 'key');
+
+// Each exercise is the catalogue's entry with the minutes this lesson gives it.
+export const TEMPLATES = templates.map(template => ({
+  ...template,
+  exercises: template.exercises.map(({key, minutes}) => ({
+    ...catalogueByKey[key],
+    minutes,
+  })),
+}));
+
+// Lessons built round the chosen focus come before those that only touch on it.
+export const findTemplates = ({level = null, focus = null}) => {
+  const found = TEMPLATES.filter(
+    template =>
+      (!level || template.level === level) &&
+      (!focus || template.focus.includes(focus)),
+  );
+  const leads = template => template.focus[0] === focus;
+  return [...found.filter(leads), ...found.filter(each => !leads(each))];
+};
+
+// Raised poles stand at 20 cm; anything higher is jumped.
+const RAISED_POLE_CM = 20;
+
+const notesFor = exercises =>
+  [
+    exercises.some(({heightCm}) => heightCm >= 0) && 'poles',
+    exercises.some(({heightCm}) => heightCm > RAISED_POLE_CM) && 'fences',
+  ].filter(Boolean);
+
+// The template as a plan's fields, in the language of `t`, sharing no object with it.
+export const planFromTemplate = (template, t, newId) => ({
+  title: t(template.titleKey),
+  goal: t(template.goalKey),
+  description: notesFor(template.exercises)
+    .map(note => t(`lessonNotes.${note}`))
+    .join('\n\n'),
+  level: template.level,
+  focus: [...template.focus],
+  fromTemplateKey: template.key,
+  exercises: template.exercises.map(({key, minutes, linkedId = null}) => ({
+    id: newId(),
+    name: t(`lessonExercises.${key}.name`),
+    minutes,
+    instructions: t(`lessonExercises.${key}.instructions`),
+    linkedId,
+  })),
+});
