@@ -1,0 +1,2 @@
+export {Drawing} from './Drawing';
+export {Shapes} from './Shapes';

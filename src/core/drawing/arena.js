@@ -1,0 +1,136 @@
+import {fonts} from '../../constants/theme';
+import {arenaSize, lettersOf} from '../dressage';
+import {linePath, tenths} from './paths';
+import {createProjection, project} from './projection';
+
+const LETTER_MARGIN = 1.9;
+const LETTER_OFFSET = 1.05;
+// From the middle of Inter's capitals down to their baseline, in ems.
+const BASELINE_EM = 0.36;
+const HORSE_LENGTH_M = 3;
+const STAND_BACK_M = 0.55;
+
+/**
+ * Fits an arena and its letters into a box. A horse is drawn at least `horsePx` long, and the
+ * boards stand back as it grows, so that an enlarged horse still rides inside them.
+ */
+export function fitArena({
+  arena,
+  widthPx,
+  heightPx,
+  seenFrom = 'A',
+  letterPx = 13,
+  horsePx = 0,
+}) {
+  const {widthM, lengthM} = arenaSize(arena);
+  const [acrossPx, alongPx] = (
+    seenFrom === 'side' ? [heightPx, widthPx] : [widthPx, heightPx]
+  ).map(px => Math.max(px - 2 * LETTER_MARGIN * letterPx, 1));
+  const scaleWith = backM =>
+    Math.min(acrossPx / (widthM + 2 * backM), alongPx / (lengthM + 2 * backM));
+  const enlarge = Math.min(
+    Math.max(horsePx / (HORSE_LENGTH_M * scaleWith(0)), 1),
+    3,
+  );
+  const standBackM = (enlarge - 1) * STAND_BACK_M;
+  const projection = createProjection({
+    pxPerM: scaleWith(standBackM),
+    seenFrom,
+    centreM: {x: widthM / 2, y: lengthM / 2},
+    centrePx: {x: widthPx / 2, y: heightPx / 2},
+  });
+  return {arena, widthPx, heightPx, projection, letterPx, enlarge, standBackM};
+}
+
+/** The pixel at the middle of a letter: outside the boards, or on the centre line. */
+export function letterCentre(layout, letter) {
+  const {arena, projection, letterPx, standBackM} = layout;
+  const {widthM, lengthM} = arenaSize(arena);
+  const outM = standBackM + (LETTER_OFFSET * letterPx) / projection.pxPerM;
+  const outward = (value, size) => (value === size) - (value === 0);
+  return project(projection, {
+    x: letter.x + outward(letter.x, widthM) * outM,
+    y: letter.y + outward(letter.y, lengthM) * outM,
+  });
+}
+
+export function boardsPath({arena, projection, standBackM}) {
+  const {widthM, lengthM} = arenaSize(arena);
+  const [near, right, far] = [
+    -standBackM,
+    widthM + standBackM,
+    lengthM + standBackM,
+  ];
+  return `${linePath(projection, [
+    {x: near, y: near},
+    {x: right, y: near},
+    {x: right, y: far},
+    {x: near, y: far},
+  ])}Z`;
+}
+
+function gridPath({arena, projection}, everyM) {
+  const {widthM, lengthM} = arenaSize(arena);
+  const points = [];
+  for (let x = everyM; x < widthM; x += everyM) {
+    points.push({x, y: 0, jump: true}, {x, y: lengthM});
+  }
+  for (let y = everyM; y < lengthM; y += everyM) {
+    points.push({x: 0, y, jump: true}, {x: widthM, y});
+  }
+  return linePath(projection, points);
+}
+
+// Broken at each letter, which would otherwise be struck through.
+function centreLinePath({arena, projection, letterPx}) {
+  const gapM = (0.85 * letterPx) / projection.pxPerM;
+  const stops = lettersOf(arena)
+    .filter(letter => letter.x === arenaSize(arena).widthM / 2)
+    .sort((a, b) => a.y - b.y);
+  const clear = ({x, y, onWall}, way) => ({x, y: onWall ? y : y + way * gapM});
+  return linePath(
+    projection,
+    stops
+      .slice(1)
+      .flatMap((stop, index) => [
+        {...clear(stops[index], 1), jump: true},
+        clear(stop, -1),
+      ]),
+  );
+}
+
+/** The footing, centre line and boards, with a grid if `gridM` is given. */
+export function groundShapes(layout, palette, {gridM, boardsPx = 1.5} = {}) {
+  const stroke = (d, colour, strokeWidth) => ({
+    type: 'path',
+    d,
+    fill: 'none',
+    stroke: colour,
+    strokeWidth,
+  });
+  return [
+    {type: 'path', d: boardsPath(layout), fill: palette.surface},
+    ...(gridM ? [stroke(gridPath(layout, gridM), palette.grid, 1)] : []),
+    stroke(centreLinePath(layout), palette.guideLine, 1),
+    stroke(boardsPath(layout), palette.boards, boardsPx),
+  ];
+}
+
+/** `activePoints` are point names ("K", "C-H"), whose letters stand out. */
+export function letterShapes(layout, palette, activePoints = []) {
+  const active = activePoints.join('');
+  return lettersOf(layout.arena).map(letter => {
+    const {x, y} = letterCentre(layout, letter);
+    const quiet = letter.onWall ? palette.letter : palette.innerLetter;
+    return {
+      type: 'text',
+      text: letter.name,
+      x: tenths(x),
+      y: tenths(y + BASELINE_EM * layout.letterPx),
+      fill: active.includes(letter.name) ? palette.activeLetter : quiet,
+      fontFamily: fonts.bold,
+      fontSize: layout.letterPx,
+      textAnchor: 'middle',
+    };
+  });
+}

@@ -1,0 +1,58 @@
+import {groundShapes, letterShapes} from './arena';
+import {horseShape} from './horse';
+import {linePath} from './paths';
+
+// As on a test diagram, so that gaits differ without colour: dots, dashes, a full line.
+const GAIT_DASHES = {walk: [0.1, 2], trot: [3, 2.2]};
+
+/** The stroke of a gait's line, also for a legend. */
+export const gaitStroke = (gait, palette, strokeWidth) => ({
+  fill: 'none',
+  stroke: palette.gait[gait],
+  strokeWidth,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+  ...(GAIT_DASHES[gait] && {
+    strokeDasharray: GAIT_DASHES[gait]
+      .map(dash => dash * strokeWidth)
+      .join(' '),
+  }),
+});
+
+export const lineShape = (
+  projection,
+  palette,
+  {points, gait, widthPx = 2, opacity = 1},
+) => ({
+  type: 'path',
+  d: linePath(projection, points),
+  ...gaitStroke(gait, palette, widthPx),
+  strokeOpacity: opacity,
+});
+
+/** A still picture of an arena with ridden `lines` and `horses`, each {pose, opacity}. */
+export function arenaDiagram({
+  layout,
+  palette,
+  lines = [],
+  horses = [],
+  activePoints,
+}) {
+  const {projection, enlarge} = layout;
+  return [
+    ...groundShapes(layout, palette),
+    ...lines
+      .filter(line => line.points.length > 1)
+      .map(line => lineShape(projection, palette, line)),
+    ...letterShapes(layout, palette, activePoints),
+    ...horses.map(({pose, opacity}) =>
+      horseShape(pose, {
+        projection,
+        palette,
+        enlarge,
+        opacity,
+        detail: 'plain',
+      }),
+    ),
+  ];
+}

@@ -1,0 +1,152 @@
+import {RAD_PER_DEG} from '../dressage/geometry';
+import {bodyPath, hairPath, sheenPath} from './horseBody';
+import {hoofPath, legsPath} from './horseLegs';
+import {
+  BIT_MM,
+  HAND_MM,
+  headShapes,
+  plainHeadShapes,
+  plainRiderShapes,
+  riderShapes,
+  seatShapes,
+} from './horseParts';
+import {pair, tenths} from './paths';
+import {project, rotationDeg} from './projection';
+import {HOOVES, MM_PER_M, beside, horseSkeleton, joint} from './skeleton';
+
+/** The box, in the drawing's millimetres, that holds the horse in any pose. */
+export const HORSE_BOX_MM = {x: -1250, y: -2200, width: 2500, height: 4100};
+
+function reinsPath(skeleton, headLength) {
+  'worklet';
+  const rider = joint(0, 0, skeleton.shoulders.turn);
+  const slackMm = 130 + Math.max(0, skeleton.stretch) * 100;
+  let d = '';
+  for (let left = -1; left <= 1; left += 2) {
+    const hand = beside(rider, HAND_MM.ahead, HAND_MM.aside * left);
+    const neck = beside(skeleton.neck[1], 0, slackMm * left);
+    const jowl = beside(skeleton.poll, 60, (slackMm + 45) * left);
+    const bit = beside(
+      skeleton.poll,
+      BIT_MM.ahead * headLength,
+      BIT_MM.aside * left,
+    );
+    d += `M${pair(hand.x, hand.y)}C${pair(neck.x, neck.y)}${pair(jowl.x, jowl.y)}${pair(bit.x, bit.y)}`;
+  }
+  return d;
+}
+
+/**
+ * Everything about the horse that changes with the pose: where it stands, the outlines that
+ * bend, and the placing of its rigid parts. `horseLayers` says how to paint them.
+ */
+export function drawHorse(pose, detail) {
+  'worklet';
+  const skeleton = horseSkeleton(pose);
+  const {poll, shoulders, stretch} = skeleton;
+  // On the bit the face is near the vertical, so from above it looks shorter.
+  const headLength = 0.92 + 0.13 * stretch;
+  const paths = {
+    legs: legsPath(skeleton),
+    body: bodyPath(skeleton),
+    hair: hairPath(skeleton),
+  };
+  if (detail !== 'plain') {
+    paths.sheen = sheenPath(skeleton);
+    paths.reins = reinsPath(skeleton, headLength);
+  }
+  for (let index = 0; detail === 'hooves' && index < HOOVES.length; index++) {
+    paths[HOOVES[index]] = hoofPath(skeleton, HOOVES[index]);
+  }
+  return {
+    place: skeleton.place,
+    opacity: pose.opacity,
+    paths,
+    parts: {
+      head: {
+        x: poll.x,
+        y: poll.y,
+        deg: -poll.turn / RAD_PER_DEG,
+        length: headLength,
+      },
+      rider: {x: 0, y: 0, deg: -shoulders.turn / RAD_PER_DEG, length: 1},
+    },
+  };
+}
+
+/**
+ * The horse from the ground up. A layer is a changing outline (`path` names it, `paint` colours
+ * it) or fixed `shapes`, which move as one if `part` names their placing.
+ * `detail` is 'plain' for a small horse, 'full', or 'hooves' to show them through the body.
+ */
+export function horseLayers({coat, palette, detail}) {
+  const legs = {path: 'legs', paint: {fill: coat, fillOpacity: 0.72}};
+  const body = {path: 'body', paint: {fill: coat}};
+  const hair = {path: 'hair', paint: {fill: palette.hair}};
+  if (detail === 'plain') {
+    return [
+      legs,
+      body,
+      hair,
+      {part: 'head', shapes: plainHeadShapes(coat)},
+      {part: 'rider', shapes: plainRiderShapes(palette)},
+    ];
+  }
+  const hoofEdge = {
+    stroke: palette.ground,
+    strokeWidth: 9,
+    strokeOpacity: 0.55,
+  };
+  return [
+    legs,
+    body,
+    {path: 'sheen', paint: {fill: palette.sheen, fillOpacity: 0.14}},
+    {
+      path: 'reins',
+      paint: {fill: 'none', stroke: palette.rein, strokeWidth: 11},
+    },
+    hair,
+    {part: 'head', shapes: headShapes(coat, palette)},
+    {shapes: seatShapes(palette)},
+    {part: 'rider', shapes: riderShapes(palette)},
+    ...(detail === 'hooves' ? HOOVES : []).map(key => ({
+      path: key,
+      paint: {...hoofEdge, fill: palette.hoof[key]},
+    })),
+  ];
+}
+
+const placing = ({x, y, deg, length}) =>
+  `translate(${tenths(x)} ${tenths(y)}) rotate(${tenths(deg)}) scale(1 ${length.toFixed(2)})`;
+
+/** A still horse as one group shape, `enlarge` times life size. */
+export function horseShape(
+  pose,
+  {
+    projection,
+    palette,
+    coat = palette.gait[pose.gait],
+    detail = 'full',
+    enlarge = 1,
+    opacity = 1,
+  },
+) {
+  const {place, paths, parts} = drawHorse(pose, detail);
+  const {x, y} = project(projection, place);
+  const deg = rotationDeg(projection, place.headingDeg);
+  const scale = (projection.pxPerM * enlarge) / MM_PER_M;
+  return {
+    type: 'group',
+    opacity,
+    transform: `translate(${tenths(x)} ${tenths(y)}) rotate(${tenths(deg)}) scale(${scale.toFixed(5)})`,
+    shapes: horseLayers({coat, palette, detail}).map(layer =>
+      layer.path
+        ? {type: 'path', d: paths[layer.path], ...layer.paint}
+        : {
+            type: 'group',
+            shapes: layer.shapes,
+            ...(layer.part && {transform: placing(parts[layer.part])}),
+          },
+    ),
+  };
+}

@@ -1,0 +1,89 @@
+import {roundedOutline} from './paths';
+
+// The rigid parts, in millimetres with the nose up. Each is given as its right half; a third
+// entry marks a corner.
+const toPoints = (rows, side) =>
+  rows.map(([x, y, sharp]) => ({x: x * side, y, sharp}));
+const whole = rows =>
+  roundedOutline([...toPoints(rows, 1), ...toPoints(rows, -1).reverse()]);
+const both = rows =>
+  roundedOutline(toPoints(rows, 1)) + roundedOutline(toPoints(rows, -1));
+
+// Where the reins are fastened: on the head, from the poll; in the hands, from the saddle.
+export const BIT_MM = {ahead: 430, aside: 66};
+export const HAND_MM = {ahead: 395, aside: 62};
+
+// prettier-ignore
+const HEAD = {
+  skull: whole([[66, 50], [100, -40], [128, -180], [92, -275], [62, -400], [80, -485], [54, -552]]),
+  ears: both([[34, 56], [34, -24], [72, -84], [136, -124, true], [146, -30], [102, 62]]),
+  earHollows: both([[66, 26], [72, -40], [124, -94, true], [116, -8]]),
+  eyes: both([[114, -172], [84, -190], [90, -240], [112, -222]]),
+  nostrils: both([[56, -470], [30, -492], [30, -530], [58, -508]]),
+  blaze: whole([[0, -135, true], [36, -195], [13, -270], [13, -400], [22, -480], [0, -515, true]]),
+  forelock: whole([[22, 50], [44, -30], [24, -100], [0, -165, true]]),
+  bridle: 'M-106 -112Q0 -142 106 -112M-66 -372Q0 -394 66 -372M-70 -372L-72 -432M70 -372L72 -432',
+};
+
+// prettier-ignore
+const SEAT = {
+  pad: whole([[0, -262], [130, -290], [232, -262], [244, -180], [268, 60], [268, 225], [236, 256], [80, 250]]),
+  saddle: whole([[40, -240], [140, -238], [222, -225], [238, -110], [222, 20], [150, 80], [132, 200], [50, 222]]),
+  thighs: both([[20, 120], [175, 120], [250, -50], [318, -200], [262, -262], [170, -170], [50, -40]]),
+  boots: both([[262, -170], [290, -250], [338, -290], [362, -215], [352, -70], [308, -30], [290, -110]]),
+};
+
+// prettier-ignore
+const RIDER = {
+  jacket: whole([[0, -75], [120, -80], [212, -58], [230, 28], [182, 100], [100, 128], [0, 134]]),
+  arms: both([[140, 20], [222, 30], [226, -100], [188, -195], [92, -372, true], [40, -348, true], [118, -185], [140, -100]]),
+  gloves: both([[30, -350], [28, -425], [84, -438], [104, -366]]),
+  peak: whole([[92, -70], [80, -160], [30, -182]]),
+  helmet: whole([[42, -132], [100, -78], [104, 30], [52, 92]]),
+  helmetSheen: whole([[30, -112], [62, -72], [56, -20], [20, -8]]),
+};
+
+const path = (d, fill, more) => ({type: 'path', d, fill, ...more});
+const edge = palette => ({
+  stroke: palette.shade,
+  strokeOpacity: 0.3,
+  strokeWidth: 9,
+});
+
+export const headShapes = (coat, palette) => [
+  path(HEAD.skull, coat, edge(palette)),
+  path(HEAD.skull, palette.sheen, {fillOpacity: 0.14}),
+  path(HEAD.blaze, palette.marking, {fillOpacity: 0.92}),
+  path(HEAD.eyes + HEAD.nostrils, palette.leather),
+  path(HEAD.bridle, 'none', {stroke: palette.leather, strokeWidth: 17}),
+  path(HEAD.ears, coat, edge(palette)),
+  path(HEAD.earHollows, palette.shade, {fillOpacity: 0.45}),
+  path(HEAD.forelock, palette.hair),
+];
+
+export const seatShapes = palette => [
+  path(SEAT.pad, palette.pad),
+  path(SEAT.saddle, palette.saddle),
+  path(SEAT.boots, palette.helmet),
+  path(SEAT.thighs, palette.breeches),
+];
+
+export const riderShapes = palette => [
+  path(RIDER.gloves, palette.marking),
+  path(RIDER.arms, palette.jacket),
+  path(RIDER.jacket, palette.jacket),
+  path(RIDER.peak, palette.leather),
+  path(RIDER.helmet, palette.helmet),
+  path(RIDER.helmetSheen, palette.sheen, {fillOpacity: 0.2}),
+];
+
+// At the size of a fingernail the tack would only hide the bend.
+export const plainHeadShapes = coat => [
+  path(HEAD.skull, coat),
+  path(HEAD.ears, coat),
+];
+
+export const plainRiderShapes = palette => [
+  path(RIDER.jacket, palette.pad),
+  path(RIDER.helmet, palette.leather),
+];

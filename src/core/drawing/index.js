@@ -1,0 +1,11 @@
+// A still drawing is an array of shapes, which are plain data:
+//   {type: 'path' | 'circle' | 'rect', ...attributes}
+//   {type: 'text', text, ...attributes}
+//   {type: 'group', shapes, ...attributes}
+// Attributes are SVG's own, in camel case as react-native-svg takes them.
+export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
+export {arenaDiagram, gaitStroke, lineShape} from './diagram';
+export {HORSE_BOX_MM, drawHorse, horseLayers, horseShape} from './horse';
+export {linePath} from './paths';
+export {createProjection, project, rotationDeg} from './projection';
+export {HOOVES, MM_PER_M} from './skeleton';

@@ -1,0 +1,40 @@
+import {project} from './projection';
+
+export function tenths(value) {
+  'worklet';
+  return Math.round(value * 10) / 10;
+}
+
+// Whole numbers, because turning fractions into text is the costliest part of a frame.
+export function pair(x, y) {
+  'worklet';
+  return `${Math.round(x)} ${Math.round(y)} `;
+}
+
+/** A closed curve inside a polygon. A point marked `sharp` stays a corner. */
+export function roundedOutline(points) {
+  'worklet';
+  const last = points[points.length - 1];
+  let d = `M${pair((last.x + points[0].x) / 2, (last.y + points[0].y) / 2)}`;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const next = points[(index + 1) % points.length];
+    d +=
+      (point.sharp ? 'L' : 'Q') +
+      pair(point.x, point.y) +
+      pair((point.x + next.x) / 2, (point.y + next.y) / 2);
+  }
+  return `${d}Z`;
+}
+
+/** An open line through arena points, in pixels. A point marked `jump` starts a new stroke. */
+export function linePath(projection, points) {
+  'worklet';
+  let d = '';
+  for (let index = 0; index < points.length; index++) {
+    const {x, y} = project(projection, points[index]);
+    const command = index === 0 || points[index].jump ? 'M' : 'L';
+    d += `${command}${tenths(x)} ${tenths(y)}`;
+  }
+  return d;
+}
