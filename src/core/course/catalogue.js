@@ -17,8 +17,8 @@ const PART_SIZES = {
   pole: {endM: 0, depthM: 0.1},
   cavaletto: {endM: 0.1, depthM: 0.5},
   cone: {endM: 0, depthM: 0.4},
-  start: {endM: 0.3, depthM: 0.5},
-  finish: {endM: 0.3, depthM: 0.5},
+  start: {endM: 0.5, depthM: 0.5},
+  finish: {endM: 0.5, depthM: 0.5},
 };
 
 const UNNUMBERED_CATEGORIES = ['groundPole', 'cavaletti', 'cone'];

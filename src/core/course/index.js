@@ -1,3 +1,8 @@
 export {clampCourse, resizeArena} from './bounds';
 export {OBSTACLES, OBSTACLE_CATEGORIES, kindOf} from './catalogue';
 export {lineLengthM} from './curve';
+export {courseDiagram, obstacleIcon} from './drawing/diagram';
+export {linePaint} from './drawing/lines';
+export {totalLengthM} from './lineEdits';
+export {effortLabels, fenceCount, inJumpingOrder} from './numbering';
+export {kindMeasure, lineCaption, lineFacts, obstacleFacts} from './wording';
