@@ -64,7 +64,7 @@ module.exports = {
   env: {es2022: true},
   globals: {globalThis: 'readonly'},
   ignorePatterns: ['dist', 'android', 'ios'],
-  rules: {'no-shadow': 'error'},
+  rules: {'no-shadow': 'error', 'react/react-in-jsx-scope': 'off'},
   overrides: [
     {
       files: ['App.js', 'index.js', 'src/**'],
@@ -98,7 +98,7 @@ module.exports = {
     mayNotImport('core', [...layers, 'i18n'], device),
     {files: ['**/*.web.js', 'web/**'], env: {browser: true}},
     {
-      files: ['*.mjs', 'e2e/**'],
+      files: ['*.mjs'],
       env: {node: true, browser: true},
       parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
     },

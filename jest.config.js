@@ -2,6 +2,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   testMatch: ['**/*.test.js'],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':

@@ -16,6 +16,8 @@ export const colours = {
   dangerTint: '#FDECEC',
   warning: '#8A5200',
   warningTint: '#FFF3DD',
+  switchOff: '#8E8E96',
+  kind: {course: '#0F766E', routine: accent, plan: '#7C3AED'},
   scrim: 'rgba(10, 10, 14, 0.45)',
   gait: {halt: '#6B6B73', walk: '#15803D', trot: accent, canter: '#C2500A'},
 };
@@ -58,10 +60,20 @@ export const type = {
   figure: {...style(fonts.heavy, 24, 30, -0.4), fontVariant: ['tabular-nums']},
   strong: style(fonts.bold, 16, 21),
   body: style(fonts.regular, 16, 23),
+  // No line height: it pushes an iOS input's text off centre. The box shows the focus.
+  input: {
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   control: style(fonts.bold, 14, 18),
   caption: style(fonts.medium, 13, 18),
   label: {...style(fonts.bold, 11, 15, 0.6), textTransform: 'uppercase'},
 };
+
+// Display sizes are large already; doubling them would push content off a phone.
+export const maxTextScale = variant => (type[variant].fontSize > 20 ? 1.3 : 2);
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28};
 export const radius = {field: 12, card: 16, sheet: 28, pill: 999};

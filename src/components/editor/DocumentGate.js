@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DocumentContext} from '../../hooks/useDocument';
+import {describeRefusal} from '../../i18n/describeRefusal';
+import {openDocument} from '../../stores/documentStore';
+import {EmptyState} from '../EmptyState';
+import {Screen} from '../Screen';
+import {TopBar} from '../TopBar';
+
+/** Opens the item for `children`, and saves it at once when the editor is left. */
+export const DocumentGate = ({kind, id, children}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [{document, error}, setOutcome] = useState({});
+
+  useEffect(() => {
+    const opening = openDocument(kind, id).then(
+      opened => ({document: opened}),
+      reason => ({error: reason}),
+    );
+    opening.then(setOutcome);
+    return () => {
+      opening.then(outcome => outcome.document?.close());
+    };
+  }, [kind, id]);
+
+  useEffect(
+    () => document && navigation.addListener('blur', document.flush),
+    [document, navigation],
+  );
+
+  if (document) {
+    return <DocumentContext value={document}>{children}</DocumentContext>;
+  }
+  return (
+    <Screen>
+      {error && (
+        <>
+          <TopBar />
+          <EmptyState
+            title={t('document.cannotOpen')}
+            body={t('document.keptAsIs', {
+              cause: describeRefusal(error, 'document.unreadable'),
+            })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+};

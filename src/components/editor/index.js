@@ -1,0 +1,4 @@
+export {DetailsSheet} from './DetailsSheet';
+export {DocumentGate} from './DocumentGate';
+export {EditorBar} from './EditorBar';
+export {TitleInput} from './TitleInput';

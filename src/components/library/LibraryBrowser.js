@@ -1,0 +1,74 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {space} from '../../constants/theme';
+import {OTHER_ARENA, filterRows, searchRows} from '../../core/library';
+import {useChoices} from '../../hooks/useChoices';
+import {useLibraryStore} from '../../stores/libraryStore';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {FilterChips} from '../FilterChips';
+import {SearchField} from '../SearchField';
+import {LibraryList} from './LibraryList';
+
+/** Search and filters over the list of saved items. */
+export const LibraryBrowser = () => {
+  const {t} = useTranslation();
+  const {rows, texts, textsLoaded} = useLibraryStore();
+  const choices = useChoices();
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState({});
+  const searchedQuery = useDeferredValue(query);
+  const found = useMemo(
+    () => searchRows(filterRows(rows, chosen), searchedQuery, texts),
+    [rows, chosen, searchedQuery, texts],
+  );
+
+  const options = {
+    ...choices,
+    arena: [
+      ...choices.arena,
+      {value: OTHER_ARENA, label: t('library.otherArena')},
+    ],
+  };
+  const filters = ['kind', 'level', 'focus', 'arena'].map(key => ({
+    key,
+    label: t(`fields.${key}`),
+    options: options[key],
+  }));
+  const showAll = () => {
+    setQuery('');
+    setChosen({});
+  };
+
+  return (
+    <>
+      <SearchField
+        label={t('library.search')}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <FilterChips filters={filters} values={chosen} onChange={setChosen} />
+      {found.length > 0 && <LibraryList rows={found} />}
+      {!found.length && !textsLoaded && (
+        <EmptyState title={t('library.searching')} />
+      )}
+      {!found.length && textsLoaded && (
+        <EmptyState
+          title={t('library.noMatchTitle')}
+          body={t('library.noMatchBody')}>
+          <Button
+            variant="secondary"
+            label={t('library.showAll')}
+            onPress={showAll}
+          />
+        </EmptyState>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: {marginHorizontal: space.lg, marginBottom: space.sm},
+});

@@ -1,0 +1,40 @@
+import deburr from 'lodash/deburr';
+import {ARENAS} from '../../constants/enumerations';
+
+export const OTHER_ARENA = 'other';
+
+/** Lower case without accents; phones type curly apostrophes where keyboards type straight ones. */
+export const foldText = text =>
+  deburr(text.normalize('NFD').toLowerCase()).replace(/[‘’]/g, "'");
+
+export const searchTextOf = ({title = '', goal = '', description = ''}) =>
+  foldText(`${title}\n${goal}\n${description}`);
+
+/** A test for folded text: it must hold every word of the query. */
+export const matcherFor = query => {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return foldedText => words.every(word => foldedText.includes(word));
+};
+
+const arenaChoiceOf = ({arena}) =>
+  !arena || ARENAS.includes(arena) ? arena : OTHER_ARENA;
+
+export const filterRows = (rows, {kind, level, focus, arena}) =>
+  kind || level || focus || arena
+    ? rows.filter(
+        row =>
+          (!kind || row.kind === kind) &&
+          (!level || row.level === level) &&
+          (!focus || row.focus?.includes(focus)) &&
+          (!arena || arenaChoiceOf(row) === arena),
+      )
+    : rows;
+
+/** `texts` maps ids to search text; a row not yet in it is matched on its own words. */
+export const searchRows = (rows, query, texts) => {
+  if (!query.trim()) {
+    return rows;
+  }
+  const matches = matcherFor(query);
+  return rows.filter(row => matches(texts.get(row.id) ?? searchTextOf(row)));
+};

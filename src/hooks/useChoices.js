@@ -1,0 +1,19 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ARENAS, FOCUSES, KINDS, LEVELS} from '../constants/enumerations';
+import {formatArena} from '../i18n/formats';
+
+/** The shared enumerations as `{value, label}` options. */
+export const useChoices = () => {
+  const {t} = useTranslation();
+  return useMemo(() => {
+    const named = (values, group) =>
+      values.map(value => ({value, label: t(`${group}.${value}`)}));
+    return {
+      kind: named(KINDS, 'kinds'),
+      level: named(LEVELS, 'levels'),
+      focus: named(FOCUSES, 'focuses'),
+      arena: ARENAS.map(value => ({value, label: formatArena(value)})),
+    };
+  }, [t]);
+};

@@ -1,0 +1,3 @@
+// A phone runs one copy of the app, so there is nobody to tell.
+export const tellOtherTabs = () => {};
+export const listenToOtherTabs = () => {};

@@ -1,0 +1,65 @@
+import chunk from 'lodash/chunk';
+import {v4 as uuid} from 'uuid';
+import {
+  Refusal,
+  arrivalsFrom,
+  checkFileSize,
+  parseEntry,
+  readDesignFile,
+} from '../core/library';
+import {tellOtherTabs} from '../services/otherTabs';
+import {store} from '../services/storage';
+import {loadItem, showInLibrary, useLibraryStore} from './libraryStore';
+
+const ITEMS_PER_TURN = 200;
+const CHECKING_SHARE = 0.3;
+
+const letScreenDraw = () => new Promise(resolve => setTimeout(resolve));
+
+const inTurns = async (entries, work, onProgress) => {
+  let done = 0;
+  for (const some of chunk(entries, ITEMS_PER_TURN)) {
+    await work(some, done);
+    done += some.length;
+    onProgress(done / entries.length);
+    await letScreenDraw();
+  }
+};
+
+/** Checks the whole file before it writes anything. Gives `{added, skipped}`. */
+export const importItems = async (file, onProgress) => {
+  checkFileSize(file.bytes);
+  const entries = readDesignFile(await file.readText());
+
+  const saved = new Map(
+    useLibraryStore.getState().rows.map(({id}) => [id, null]),
+  );
+  const items = [];
+  const check = async (some, done) => {
+    const checked = some.map((entry, index) => parseEntry(entry, done + index));
+    items.push(...checked);
+    for (const {id} of checked.filter(item => saved.has(item.id))) {
+      // A damaged item equals nothing, so the file's version arrives beside it.
+      saved.set(id, await loadItem(id).catch(() => null));
+    }
+  };
+  await inTurns(entries, check, share => onProgress(share * CHECKING_SHARE));
+
+  const arrivals = arrivalsFrom(items, saved, uuid);
+  const written = [];
+  const write = async some => {
+    await store.put(some);
+    written.push(...some);
+  };
+  try {
+    await inTurns(arrivals, write, share =>
+      onProgress(CHECKING_SHARE + share * (1 - CHECKING_SHARE)),
+    );
+  } catch {
+    throw new Refusal('noSpace');
+  } finally {
+    showInLibrary(written);
+    tellOtherTabs({imported: true});
+  }
+  return {added: arrivals.length, skipped: items.length - arrivals.length};
+};

@@ -1,0 +1,143 @@
+import isEqual from 'lodash/isEqual';
+import {v4 as uuid} from 'uuid';
+import {create} from 'zustand';
+import {
+  SETTINGS_ID,
+  copyTitle,
+  keepLinks,
+  mergeRows,
+  parseItem,
+  rowOf,
+  searchTextOf,
+} from '../core/library';
+import i18n from '../i18n';
+import {tellOtherTabs} from '../services/otherTabs';
+import {store} from '../services/storage';
+import {
+  flushSaves,
+  forgetUnsaved,
+  queueSave,
+  unsavedItem,
+  unsavedItems,
+} from './saveQueue';
+import {loadSettings} from './settingsStore';
+
+/**
+ * `rows` are newest first. `texts` is changed in place, since copying it would
+ * make a save dearer in a large library: a change always comes with new `rows`.
+ */
+export const useLibraryStore = create(() => ({
+  status: 'loading',
+  rows: [],
+  texts: new Map(),
+  textsLoaded: false,
+}));
+
+const {getState, setState} = useLibraryStore;
+
+export const showInLibrary = items => {
+  const {rows, texts} = getState();
+  items.forEach(item => texts.set(item.id, searchTextOf(item)));
+  setState({rows: mergeRows(rows, items.map(rowOf))});
+};
+
+const hideFromLibrary = id => {
+  getState().texts.delete(id);
+  setState({rows: getState().rows.filter(row => row.id !== id)});
+};
+
+export const loadLibrary = async () => {
+  try {
+    const rows = mergeRows([], await store.list());
+    setState({status: 'ready', rows, texts: new Map(), textsLoaded: false});
+    showInLibrary(unsavedItems().filter(({id}) => id !== SETTINGS_ID));
+  } catch {
+    setState({status: 'failed'});
+  }
+};
+
+export const loadSearchTexts = async () => {
+  try {
+    const stored = await store.list({searchText: true});
+    setState(({texts}) => ({
+      texts: new Map([...stored, ...texts]),
+      textsLoaded: true,
+    }));
+  } catch {
+    setState({status: 'failed'});
+  }
+};
+
+/** The latest version of an item, saved or not; null if there is none. */
+export const loadItem = async id => {
+  const unsaved = unsavedItem(id);
+  return unsaved ? parseItem(unsaved) : store.get(id);
+};
+
+/** Items are the truth: writing one again mends a row that disagrees with it. */
+export const mendStaleRow = item => {
+  const row = getState().rows.find(({id}) => id === item.id);
+  const summary = rowOf(item);
+  // Deleting an item changes the links of plans in storage only.
+  if (!isEqual({...row, linkedIds: null}, {...summary, linkedIds: null})) {
+    addItem(item);
+  }
+};
+
+/** Lists a whole new item at once, and saves it. */
+export const addItem = value => {
+  const item = parseItem(value);
+  showInLibrary([item]);
+  queueSave(item);
+  flushSaves();
+};
+
+/** Adds `fields` as an item of its own, with a new id and today's dates. Returns the id. */
+export const addCopy = fields => {
+  const [id, now] = [uuid(), new Date().toISOString()];
+  addItem({...fields, id, createdAt: now, updatedAt: now});
+  return id;
+};
+
+export const duplicateItem = async id => {
+  const item = await loadItem(id);
+  addCopy({
+    ...item,
+    title: copyTitle(item.title, title => i18n.t('library.copyTitle', {title})),
+  });
+};
+
+// Unsaved changes are set aside first, or a retry could bring the items back.
+const discarding = async (ids, erase) => {
+  const setAside = ids.map(unsavedItem).filter(Boolean);
+  forgetUnsaved(ids);
+  try {
+    await erase();
+  } catch (error) {
+    setAside.forEach(queueSave);
+    throw error;
+  }
+};
+
+export const dropDeleted = id => {
+  forgetUnsaved([id]);
+  unsavedItems().forEach(item =>
+    queueSave(keepLinks(item, linkedId => linkedId !== id)),
+  );
+  hideFromLibrary(id);
+};
+
+export const deleteItem = async id => {
+  await discarding([id], () => store.remove(id));
+  dropDeleted(id);
+  tellOtherTabs({deletedId: id});
+};
+
+export const deleteAllData = async () => {
+  await discarding(
+    unsavedItems().map(({id}) => id),
+    store.clearAll,
+  );
+  tellOtherTabs({cleared: true});
+  await Promise.all([loadSettings(), loadLibrary()]);
+};

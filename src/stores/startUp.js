@@ -1,0 +1,62 @@
+import once from 'lodash/once';
+import {SETTINGS_ID} from '../core/library';
+import {onLeavingApp, readStashed} from '../services/leaving';
+import {listenToOtherTabs} from '../services/otherTabs';
+import {store} from '../services/storage';
+import {followOtherTab} from './documentStore';
+import {dropDeleted, loadLibrary, showInLibrary} from './libraryStore';
+import {
+  flushSaves,
+  forgetUnsaved,
+  queueSave,
+  saveBeforeLeaving,
+  unsavedItems,
+} from './saveQueue';
+import {loadSettings} from './settingsStore';
+
+const recoverStashed = async () => {
+  for (const item of readStashed()) {
+    const saved = await store.get(item.id).catch(() => null);
+    if (saved?.updatedAt > item.updatedAt) {
+      forgetUnsaved([item.id]);
+    } else {
+      queueSave(item);
+    }
+  }
+  await flushSaves();
+};
+
+const loadEverything = () => Promise.all([loadSettings(), loadLibrary()]);
+
+const followSave = async id => {
+  if (id === SETTINGS_ID) {
+    await loadSettings();
+    return;
+  }
+  const item = await store.get(id);
+  if (item) {
+    showInLibrary([item]);
+    followOtherTab(id, item);
+  }
+};
+
+const followChange = ({savedIds = [], deletedId, cleared, imported}) => {
+  savedIds.forEach(followSave);
+  if (deletedId) {
+    dropDeleted(deletedId);
+    followOtherTab(deletedId, null);
+  }
+  if (cleared) {
+    forgetUnsaved(unsavedItems().map(({id}) => id));
+  }
+  if (cleared || imported) {
+    loadEverything();
+  }
+};
+
+export const startUp = once(async () => {
+  onLeavingApp(saveBeforeLeaving);
+  listenToOtherTabs(followChange);
+  await recoverStashed();
+  await loadEverything();
+});

@@ -1,0 +1,54 @@
+import {transformAsync} from '@babel/core';
+import {defineConfig, transformWithOxc} from 'vite';
+
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
+const UNCOMPILED_PACKAGES =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables|raw-bottom-sheet|view-shot)\//;
+
+// Does for the browser what Metro's Babel step does for phones.
+const workletsAndJsx = {
+  name: 'worklets-and-jsx',
+  enforce: 'pre',
+  async transform(source, id) {
+    const [filename] = id.split('?');
+    const isOurs = !filename.includes('node_modules') && !id.startsWith('\0');
+    if (
+      !filename.endsWith('.js') ||
+      !(isOurs || UNCOMPILED_PACKAGES.test(filename))
+    ) {
+      return null;
+    }
+    const {code} = await transformAsync(source, {
+      filename,
+      babelrc: false,
+      configFile: false,
+      parserOpts: {plugins: ['jsx']},
+      plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+    });
+    return transformWithOxc(code, filename, {lang: 'jsx'});
+  },
+};
+
+export default defineConfig(({command}) => ({
+  root: 'web',
+  base: './',
+  plugins: [workletsAndJsx],
+  define: {global: 'globalThis', __DEV__: command === 'serve'},
+  resolve: {
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    extensions,
+  },
+  optimizeDeps: {
+    rolldownOptions: {plugins: [workletsAndJsx], resolve: {extensions}},
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    // One script, so that the app keeps working once its server is gone.
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {
+      output: {codeSplitting: false},
+      checks: {moduleLevelDirective: false, pluginTimings: false},
+    },
+  },
+}));

@@ -1,0 +1,15 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../App';
+import {name} from '../app.json';
+import i18n from '../src/i18n';
+
+// Fetched at once, so that no later screen needs the server.
+document.fonts.forEach(font => font.load());
+// Asks the browser not to evict the library when the disk runs low.
+navigator.storage.persist();
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
+});
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
