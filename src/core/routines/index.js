@@ -1,0 +1,2 @@
+export {describeProblem} from './problemWording';
+export {describeStep, movementName, paceName, pointName} from './stepWording';

@@ -1,0 +1,38 @@
+import uniq from 'lodash/uniq';
+import {pointOf} from '../dressage';
+
+const missingLetters = names =>
+  uniq(names.join('').match(/[A-Z]/g)).filter(
+    letter => !pointOf(letter, '20x40'),
+  );
+
+const WORDING = {
+  'missing-letter'({names}) {
+    const letters = missingLetters(names);
+    return {count: letters.length, letters: letters.join(', ')};
+  },
+  'does-not-fit': ({reason, maxDiameterM, maxDepthM}) => ({
+    case: reason,
+    context: (maxDiameterM && 'diameter') || (maxDepthM && 'depth'),
+    metres: maxDiameterM ?? maxDepthM,
+  }),
+  'too-long': ({limitSec}) => ({hours: limitSec / 3600}),
+  gap: ({gapM}) => ({metres: Math.round(gapM)}),
+  'too-steep': ({angleDeg, maxDeg}) => ({
+    angle: Math.round(angleDeg),
+    max: maxDeg,
+  }),
+  'lateral-too-short': ({lengthM, minM}) => ({
+    metres: Math.floor(lengthM),
+    min: minM,
+  }),
+  'lead-change': ({to}) => ({case: to}),
+  'above-level': ({level}, t) => ({level: t(`levels.${level}`)}),
+  'custom-seconds': ({paceSec}) => ({seconds: Math.round(paceSec)}),
+};
+
+/** One of a ride's problems, as a trainer would put it. */
+export function describeProblem(problem, t) {
+  const {case: which, ...values} = WORDING[problem.code]?.(problem, t) ?? {};
+  return t(['problems', problem.code, which].filter(Boolean).join('.'), values);
+}
