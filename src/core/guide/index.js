@@ -1,0 +1,1 @@
+export {LATERAL_EXERCISES, builtInRoutine} from './exercises';
