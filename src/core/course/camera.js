@@ -1,26 +1,25 @@
 import clamp from 'lodash/clamp';
 import {createProjection} from '../drawing/projection';
+import {boundsOf} from './geometry';
 
 // A camera is {x, y, pxPerM, widthPx, heightPx}: a window, and the spot of the arena at its middle.
 
 // Room round the arena for the metre marks and the entry.
 const MARGIN_PX = 28;
 const CLOSEST_PX_PER_M = 80;
+const CROP_BLEED_PX = 200;
+const CROP_PADDING_PX = 12;
 
 export const middleOf = ({widthPx, heightPx}) => ({
   x: widthPx / 2,
   y: heightPx / 2,
 });
 
-/** For a picture of the camera's window with `bleedPx` more on every side. */
-export const projectionOf = (camera, bleedPx = 0) =>
+export const projectionOf = camera =>
   createProjection({
     pxPerM: camera.pxPerM,
     centreM: {x: camera.x, y: camera.y},
-    centrePx: {
-      x: camera.widthPx / 2 + bleedPx,
-      y: camera.heightPx / 2 + bleedPx,
-    },
+    centrePx: middleOf(camera),
   });
 
 export const toMetres = (camera, {x, y}) => ({
@@ -82,4 +81,32 @@ export const moveCamera = (camera, arena, fromPx, toPointPx, factor = 1) => {
       camera.heightPx,
     ),
   };
+};
+
+/** The bounds, in metres, of what the camera shows. */
+export const sightOf = camera =>
+  boundsOf([
+    toMetres(camera, {x: 0, y: 0}),
+    toMetres(camera, {x: camera.widthPx, y: camera.heightPx}),
+  ]);
+
+export const widened = (camera, bleedPx) => ({
+  ...camera,
+  widthPx: camera.widthPx + 2 * bleedPx,
+  heightPx: camera.heightPx + 2 * bleedPx,
+});
+
+/** The smallest part of the camera's window that holds what shows of the points. */
+export const croppedTo = (camera, points) => {
+  const sight = sightOf(widened(camera, CROP_BLEED_PX));
+  const bounds = boundsOf(points);
+  const span = (low, high) => {
+    const from = clamp(bounds[low], sight[low], sight[high]);
+    const to = clamp(bounds[high], sight[low], sight[high]);
+    const sizePx = Math.ceil((to - from) * camera.pxPerM) + 2 * CROP_PADDING_PX;
+    return [(from + to) / 2, sizePx];
+  };
+  const [x, widthPx] = span('minX', 'maxX');
+  const [y, heightPx] = span('minY', 'maxY');
+  return {x, y, pxPerM: camera.pxPerM, widthPx, heightPx};
 };

@@ -1,4 +1,4 @@
-import {clampObstacle, clampPoint} from './bounds';
+import {clampLine, clampObstacle, clampPoint} from './bounds';
 import {bearingDeg, distance} from './geometry';
 import {carriesOn, joinPoints, pointsOfStroke, snapPoint} from './lineEdits';
 import {movedTo, snapRotationDeg} from './obstacleEdits';
@@ -29,14 +29,12 @@ export const DRAGS = {
 
   point:
     ({line, index}, from, {course}) =>
-    to => ({
-      line: {
-        ...line,
-        points: line.points.map((point, at) =>
-          at === index ? snapPoint(shifted(point, from, to), course) : point,
-        ),
-      },
-    }),
+    to => {
+      const points = line.points.map((point, at) =>
+        at === index ? snapPoint(shifted(point, from, to), course) : point,
+      );
+      return {line: clampLine({...line, points}, course)};
+    },
 
   pen: ({line}, from, {course, camera: {pxPerM}}) => {
     const joins = carriesOn(line.points, from, pxPerM);
@@ -48,7 +46,7 @@ export const DRAGS = {
       }
       const drawn = pointsOfStroke([...stroke, tip], course, pxPerM);
       const points = joins ? joinPoints(line.points, drawn.slice(1)) : drawn;
-      return {line: {...line, points}, stroke: [...stroke], joins};
+      return {line: clampLine({...line, points}, course), stroke: [...stroke], joins};
     };
   },
 };

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import {planColours as plan} from '../../../constants/courseTheme';
-import {tenths} from '../../drawing/paths';
+import {linePath, tenths} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
 import {kindOf} from '../catalogue';
 import {curveThrough, sampleCurve} from '../curve';
@@ -136,3 +136,15 @@ export const pointShapes = (line, projection) => [
     strokeWidth: 2,
   },
 ];
+
+/** Part of a stroke as it is being drawn, with an arrow if the finger is at its end. */
+export const strokeShapes = (points, colour, isTip, projection) => {
+  const [tail, tip] = [points.at(-4) ?? points[0], points.at(-1)].map(point =>
+    project(projection, point),
+  );
+  const arrow = {type: 'path', d: arrowHeadPath(tail, tip, ARROW_PX), fill: colour};
+  return [
+    {type: 'path', d: linePath(projection, points), ...linePaint({colour})},
+    ...(isTip ? [arrow] : []),
+  ];
+};
