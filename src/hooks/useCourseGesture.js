@@ -1,7 +1,8 @@
-import {useLayoutEffect, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {Keyboard} from 'react-native';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {createTouchTracker} from '../core/course/touchTracker';
+import {useLatest} from './useLatest';
 
 const trackerFor = latest => {
   const tools = () => latest.current.tools;
@@ -45,10 +46,7 @@ const trackerFor = latest => {
 
 /** The canvas's one gesture. It reports bare touches, and `core` decides what they mean. */
 export const useCourseGesture = (course, camera, tools) => {
-  const latest = useRef(null);
-  useLayoutEffect(() => {
-    latest.current = {course, camera, tools};
-  });
+  const latest = useLatest({course, camera, tools});
 
   const config = useMemo(() => {
     const tracker = trackerFor(latest);
@@ -63,7 +61,7 @@ export const useCourseGesture = (course, camera, tools) => {
       onTouchesUp: event => tracker.up(event.changedTouches),
       onTouchesCancel: tracker.cancel,
     };
-  }, []);
+  }, [latest]);
 
   return usePanGesture(config);
 };

@@ -1,4 +1,4 @@
-import React, {useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {courseDiagram} from '../../core/course';
 import {Drawing} from '../arena/Drawing';

@@ -1,1 +1,2 @@
 export {CourseDiagram} from './CourseDiagram';
+export {CourseWorkspace} from './CourseWorkspace';

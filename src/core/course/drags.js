@@ -46,7 +46,11 @@ export const DRAGS = {
       }
       const drawn = pointsOfStroke([...stroke, tip], course, pxPerM);
       const points = joins ? joinPoints(line.points, drawn.slice(1)) : drawn;
-      return {line: clampLine({...line, points}, course), stroke: [...stroke], joins};
+      return {
+        line: clampLine({...line, points}, course),
+        stroke: [...stroke],
+        joins,
+      };
     };
   },
 };

@@ -1,4 +1,4 @@
-import React, {memo} from 'react';
+import {memo} from 'react';
 import {fitCamera, projectionOf} from '../../../core/course/camera';
 import {groundShapes} from '../../../core/course/drawing/ground';
 import {lineShapes} from '../../../core/course/drawing/lines';

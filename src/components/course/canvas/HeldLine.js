@@ -1,4 +1,4 @@
-import React, {memo} from 'react';
+import {memo} from 'react';
 import {useStore} from 'zustand';
 import {croppedTo, projectionOf} from '../../../core/course/camera';
 import {curveThrough} from '../../../core/course/curve';

@@ -1,4 +1,4 @@
-import React, {memo, useLayoutEffect} from 'react';
+import {memo, useLayoutEffect} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {
   heldLabelDrawing,
@@ -21,7 +21,9 @@ export const HeldObstacle = memo(
     useLayoutEffect(() => {
       const follow = shown =>
         pose.set(
-          poseOf(shown?.obstacle?.id === obstacle.id ? shown.obstacle : obstacle),
+          poseOf(
+            shown?.obstacle?.id === obstacle.id ? shown.obstacle : obstacle,
+          ),
         );
       follow(preview.getState());
       return preview.subscribe(follow);

@@ -1,5 +1,4 @@
 import range from 'lodash/range';
-import React from 'react';
 import {useStore} from 'zustand';
 import {StrokePiece} from './StrokePiece';
 

@@ -1,4 +1,4 @@
-import React, {memo} from 'react';
+import {memo} from 'react';
 import {croppedTo, projectionOf} from '../../../core/course/camera';
 import {strokeShapes} from '../../../core/course/drawing/lines';
 import {Shapes} from '../../arena/Shapes';
@@ -12,7 +12,9 @@ export const StrokePiece = memo(({points, isTip, colour, camera}) => {
   const frame = croppedTo(camera, points);
   return (
     <Picture camera={frame}>
-      <Shapes shapes={strokeShapes(points, colour, isTip, projectionOf(frame))} />
+      <Shapes
+        shapes={strokeShapes(points, colour, isTip, projectionOf(frame))}
+      />
     </Picture>
   );
 }, isSamePiece);

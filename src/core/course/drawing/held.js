@@ -42,7 +42,10 @@ export const heldObstacleDrawing = (libraryKey, handleY, pxPerM) => {
     height: kind.depthM * pxPerM + 2 * FRAME_GAP_PX,
   };
   const stemFromPx = (kind.depthM * pxPerM) / 2 + arrowReachPx(pxPerM);
-  const reachPx = Math.max(stemFromPx, Math.abs(handleY) * pxPerM + HANDLE_RADIUS_PX);
+  const reachPx = Math.max(
+    stemFromPx,
+    Math.abs(handleY) * pxPerM + HANDLE_RADIUS_PX,
+  );
   const box = {
     widthPx: 2 * Math.ceil(Math.max(frame.width / 2, HANDLE_RADIUS_PX) + 2),
     heightPx: 2 * Math.ceil(reachPx + 2),
@@ -63,10 +66,12 @@ export const heldObstacleDrawing = (libraryKey, handleY, pxPerM) => {
         stroke: colours.accent,
         strokeWidth: 1.5,
       },
-      ...(handleY ? handleShapes(
-        centrePx.y - Math.sign(handleY) * stemFromPx,
-        project(projection, {x: 0, y: handleY}),
-      ) : []),
+      ...(handleY
+        ? handleShapes(
+            centrePx.y - Math.sign(handleY) * stemFromPx,
+            project(projection, {x: 0, y: handleY}),
+          )
+        : []),
       ...obstacleShapes([{libraryKey, x: 0, y: 0, rotationDeg: 0}], projection),
     ],
   };
@@ -74,7 +79,10 @@ export const heldObstacleDrawing = (libraryKey, handleY, pxPerM) => {
 
 export const heldLabelDrawing = (text, pxPerM) => {
   const {widthPx, heightPx} = labelSizePx(text, pxPerM);
-  const box = {widthPx: Math.ceil(widthPx) + 2, heightPx: Math.ceil(heightPx) + 2};
+  const box = {
+    widthPx: Math.ceil(widthPx) + 2,
+    heightPx: Math.ceil(heightPx) + 2,
+  };
   const label = {text, ...middleOf(box)};
   return {...box, shapes: labelShapes([label], pxPerM, colours.accent)};
 };

@@ -142,7 +142,11 @@ export const strokeShapes = (points, colour, isTip, projection) => {
   const [tail, tip] = [points.at(-4) ?? points[0], points.at(-1)].map(point =>
     project(projection, point),
   );
-  const arrow = {type: 'path', d: arrowHeadPath(tail, tip, ARROW_PX), fill: colour};
+  const arrow = {
+    type: 'path',
+    d: arrowHeadPath(tail, tip, ARROW_PX),
+    fill: colour,
+  };
   return [
     {type: 'path', d: linePath(projection, points), ...linePaint({colour})},
     ...(isTip ? [arrow] : []),

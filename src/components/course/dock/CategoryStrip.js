@@ -1,0 +1,33 @@
+import {memo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {OBSTACLE_CATEGORIES} from '../../../core/course';
+import {Chip} from '../../Chip';
+import {Strip} from './Strip';
+
+const PEEK_PX = 72;
+
+export const CategoryStrip = memo(({category, onCategory}) => {
+  const {t} = useTranslation();
+  const strip = useRef(null);
+
+  // The strip opens on the category last used, however far along that lies.
+  const reveal = ({nativeEvent: {layout}}) =>
+    strip.current?.scrollTo({
+      x: Math.max(0, layout.x - PEEK_PX),
+      animated: false,
+    });
+
+  return (
+    <Strip ref={strip} role="radiogroup" aria-label={t('course.category')}>
+      {OBSTACLE_CATEGORIES.map(each => (
+        <Chip
+          key={each}
+          label={t(`obstacleCategories.${each}`)}
+          selected={each === category}
+          onLayout={each === category ? reveal : undefined}
+          onPress={() => onCategory(each)}
+        />
+      ))}
+    </Strip>
+  );
+});
