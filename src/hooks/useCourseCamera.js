@@ -9,7 +9,7 @@ import {
   projectionOf,
 } from '../core/course/camera';
 import {project} from '../core/drawing';
-import {listenToWheel} from '../services/canvasHost';
+import {listenToWheel, preventFlings} from '../services/canvasHost';
 
 const WHEEL_REST_MS = 160;
 const BUTTON_ZOOM = 2;
@@ -78,6 +78,8 @@ export const useCourseCamera = ({arenaWidthM, arenaLengthM}) => {
       restSoon();
     });
   }, [arena, controls]);
+
+  useEffect(() => preventFlings(viewRef.current), []);
 
   const zoomedIn = Boolean(rested) && isZoomedIn(rested, arena);
   return {...controls, viewRef, rested, live, zoomedIn};

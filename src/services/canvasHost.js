@@ -1,4 +1,6 @@
-// A phone has no wheel, and moves a view by its transform without repainting it.
+// A phone has no wheel and no page to fling, and moves a view without repainting it.
 export const listenToWheel = () => () => {};
+
+export const preventFlings = () => () => {};
 
 export const movingLayerStyle = {};

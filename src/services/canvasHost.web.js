@@ -19,5 +19,12 @@ export const listenToWheel = (view, onZoom) => {
   return () => view.removeEventListener('wheel', onWheel);
 };
 
+/** Chromium takes a quick stroke for a fling, and would spend the next tap on stopping it. */
+export const preventFlings = view => {
+  const prevent = event => event.cancelable && event.preventDefault();
+  view.addEventListener('touchmove', prevent, {passive: false});
+  return () => view.removeEventListener('touchmove', prevent);
+};
+
 // Without it, a browser paints the layer afresh for every change of transform.
 export const movingLayerStyle = {willChange: 'transform'};

@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   hint: {
-    maxWidth: 190,
-    padding: space.md,
+    maxWidth: 148,
+    padding: space.sm,
     borderRadius: radius.field,
     backgroundColor: colours.card,
     textAlign: 'center',

@@ -3,7 +3,7 @@ import {kindOf} from './catalogue';
 import {placePoint} from './geometry';
 import {effortLabels} from './numbering';
 
-const GAP_PX = 3;
+const GAP_PX = 4;
 
 /** A label's size on the page. It shrinks a little in a crowded, distant view, but stays legible. */
 export const labelSizePx = (text, pxPerM) => {

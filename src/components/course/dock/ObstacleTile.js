@@ -51,7 +51,7 @@ export const ObstacleTile = memo(({kind, placing}) => {
           label={name}
           onPress={place}
           style={[styles.tile, lifted && styles.lifted]}>
-          <ObstacleIcon kind={kind} widthPx={96} heightPx={52} />
+          <ObstacleIcon kind={kind} widthPx={80} heightPx={52} />
           <AppText variant="control">{name}</AppText>
           <AppText variant="caption" tone="muted">
             {kindMeasure(kind, t)}

@@ -7,7 +7,7 @@ import {labelSizePx} from '../labels';
 import {arrowHeadPath, dotPath, labelShapes} from './marks';
 import {arrowReachPx, obstacleShapes} from './obstacles';
 
-const FRAME_GAP_PX = 5;
+const FRAME_GAP_PX = 3;
 const HANDLE_RADIUS_PX = 15;
 
 const handleShapes = (fromY, {x, y}) => [
