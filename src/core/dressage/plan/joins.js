@@ -1,0 +1,82 @@
+// A join rounds the meeting of two pieces: each gives up some of its length,
+// and two arcs bridge what is left.
+import {RAD_PER_DEG, bearingDeg, distance, leftOfM, wrapDeg} from '../geometry';
+import {cutRadiusM, endOfPiece, leadInPerM, pieceFrom} from '../pieces';
+
+// Slants onto and off a line are ridden as widely as a corner may be.
+const SLANT_DEG = 60;
+const SLANT_RADIUS_M = 5;
+const SIDEWAYS_RADIUS_M = 3;
+
+/** The length that each piece would give up to a corner between them. */
+export function cornerTrimM(before, after) {
+  const turnDeg = wrapDeg(after.headingDeg - endOfPiece(before).headingDeg);
+  if (Math.abs(turnDeg) < 0.01) {
+    return Math.abs(after.yawDeg - before.yawDeg) / 20;
+  }
+  const cornerM =
+    Math.abs(turnDeg) < SLANT_DEG
+      ? SLANT_RADIUS_M
+      : Math.min(before.cornerRadiusM, after.cornerRadiusM);
+  const radiusM = before.yawDeg && after.yawDeg ? SIDEWAYS_RADIUS_M : cornerM;
+  return Math.max(
+    Math.min(radiusM, cutRadiusM(turnDeg)) * leadInPerM(turnDeg),
+    Math.abs(after.yawDeg - before.yawDeg) / 20,
+  );
+}
+
+/**
+ * The length that a line would give up to reach a fixed stop. `way` is +1 for
+ * a stop before the line's end point, and -1 for one after it.
+ */
+export function stopTrimM(stop, end, way) {
+  const turn =
+    Math.abs(wrapDeg(stop.headingDeg - end.headingDeg)) * RAD_PER_DEG;
+  const asideM = Math.abs(leftOfM(stop, end, end.headingDeg));
+  const aheadM = way * leftOfM(stop, end, end.headingDeg - 90);
+  const neededM = Math.max(
+    turn > 1e-4 ? Math.max(1, 7 * Math.sqrt(turn)) : 0,
+    asideM > 1e-4 ? Math.max(1, 5 * Math.sqrt(asideM)) : 0,
+    aheadM > 1e-4 ? 1 : 0,
+  );
+  return Math.max(0, aheadM + neededM);
+}
+
+function arcOver(start, chordDeg, chordM) {
+  const halfTurnDeg = wrapDeg(chordDeg - start.headingDeg);
+  // An arc that sets off away from its end would be endless.
+  const halfTurn = Math.min(Math.abs(halfTurnDeg), 150) * RAD_PER_DEG;
+  return halfTurn < 1e-7
+    ? pieceFrom(start, chordM, 0)
+    : pieceFrom(
+        start,
+        (chordM * halfTurn) / Math.sin(halfTurn),
+        2 * halfTurnDeg,
+      );
+}
+
+/** Two arcs with equal chords from one pose to another; one arc if it can. */
+export function bridge(from, fromYawDeg, to, toYawDeg) {
+  const spanM = distance(from, to);
+  if (spanM < 1e-6) {
+    return [];
+  }
+  const spanDeg = bearingDeg(from, to);
+  const leanDeg =
+    (wrapDeg(from.headingDeg - spanDeg) - wrapDeg(to.headingDeg - spanDeg)) / 4;
+  const chordM = spanM / (2 * Math.max(0.1, Math.cos(leanDeg * RAD_PER_DEG)));
+  const first = arcOver(from, spanDeg + leanDeg, chordM);
+  const second = arcOver(endOfPiece(first), spanDeg - leanDeg, chordM);
+  if (!fromYawDeg && !toYawDeg) {
+    return [first, second];
+  }
+  // Into and out of sideways work, the body turns evenly whatever the line does.
+  const axisDegPerM =
+    (endOfPiece(second).headingDeg + toYawDeg - from.headingDeg - fromYawDeg) /
+    (first.lengthM + second.lengthM);
+  first.yawDeg = fromYawDeg;
+  first.yawDegPerM = axisDegPerM - first.turnDegPerM;
+  second.yawDeg = fromYawDeg + first.yawDegPerM * first.lengthM;
+  second.yawDegPerM = axisDegPerM - second.turnDegPerM;
+  return [first, second];
+}

@@ -1,0 +1,71 @@
+import {indexAt} from '../play/lookup';
+
+// Half of a change of pace falls on each side of its letter.
+const HALF_TRANSITION_SEC = 0.5;
+const BRAKING_SEC = 1.5;
+const MAX_CARRY_OVER_MPS = 0.9;
+
+const meanMps = span => (span.toM - span.fromM) / (span.endSec - span.startSec);
+
+/** Near the slower pace, which could not otherwise keep to its own time. */
+function meetingMps(before, after) {
+  const [slow, fast] = [meanMps(before), meanMps(after)].sort((a, b) => a - b);
+  return Math.min((2 * slow * fast) / (slow + fast), slow + MAX_CARRY_OVER_MPS);
+}
+
+/**
+ * Keys of speed (see progressAt) that cover each span's distance in exactly
+ * its time, easing from one span into the next.
+ */
+export function planPace(spans, fromStop, toStop, brakingSec = BRAKING_SEC) {
+  const keys = [];
+  let startMps = fromStop ? 0 : meanMps(spans[0]);
+  spans.forEach((span, index) => {
+    const {startSec, endSec, fromM, toM} = span;
+    const next = spans[index + 1];
+    const lastMps = toStop ? 0 : meanMps(span);
+    const endMps = next ? meetingMps(span, next) : lastMps;
+    const seconds = endSec - startSec;
+    const [inSec, outSec] = [startMps, endMps].map(speedMps =>
+      Math.min(speedMps ? HALF_TRANSITION_SEC : brakingSec, seconds / 3),
+    );
+    const cruiseMps =
+      (toM - fromM - (inSec * startMps + outSec * endMps) / 2) /
+      (seconds - (inSec + outSec) / 2);
+    keys.push(
+      {
+        startSec,
+        startM: fromM,
+        speedMps: startMps,
+        gainMps2: (cruiseMps - startMps) / inSec,
+      },
+      {
+        startSec: startSec + inSec,
+        startM: fromM + (inSec * (startMps + cruiseMps)) / 2,
+        speedMps: cruiseMps,
+        gainMps2: 0,
+      },
+      {
+        startSec: endSec - outSec,
+        startM: toM - (outSec * (cruiseMps + endMps)) / 2,
+        speedMps: cruiseMps,
+        gainMps2: (endMps - cruiseMps) / outSec,
+      },
+    );
+    startMps = endMps;
+  });
+  const {endSec, toM} = spans[spans.length - 1];
+  keys.push({startSec: endSec, startM: toM, speedMps: startMps, gainMps2: 0});
+  return keys;
+}
+
+/** When the horse reaches a distance along the line. */
+export function secAtM(pace, atM) {
+  const key = pace[indexAt(pace, 'startM', atM)];
+  const moreM = atM - key.startM;
+  const thereMps = Math.sqrt(
+    Math.max(0, key.speedMps ** 2 + 2 * key.gainMps2 * moreM),
+  );
+  const sumMps = key.speedMps + thereMps;
+  return key.startSec + (sumMps > 0 ? (2 * moreM) / sumMps : 0);
+}

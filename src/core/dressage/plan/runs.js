@@ -1,0 +1,102 @@
+// A run is all that is ridden between two fades. It is made of passes: one for
+// each step, or for each repeat of an open line.
+import {wrapDeg} from '../geometry';
+import {alongSpot} from '../spot';
+import {planCarriage} from './carriage';
+import {planLegs} from './legs';
+import {unrideableSecs} from './rideable';
+import {placeStation, planSpot} from './station';
+import {planTravel} from './travel';
+
+// The end of braking and the start of moving off belong to the halt.
+const HALT_EDGE_SEC = 0.5;
+
+/** Splits a list before each item for which `startsGroup` holds. */
+export function splitBefore(items, startsGroup) {
+  const groups = [];
+  items.forEach((item, index) => {
+    if (!index || startsGroup(item, items[index - 1])) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(item);
+  });
+  return groups;
+}
+
+function shareHaltEdges(passes) {
+  const edgeSec = ({route: {spot}, startSec, endSec}, neighbour) =>
+    spot && !spot.turnDeg && !spot.backM && !neighbour.route.spot
+      ? Math.min(HALT_EDGE_SEC, (endSec - startSec) / 4)
+      : 0;
+  passes.forEach((pass, index) => {
+    const before = passes[index - 1];
+    pass.moveFromSec = pass.startSec;
+    pass.moveToSec = pass.endSec;
+    if (before) {
+      pass.moveFromSec += edgeSec(pass, before) - edgeSec(before, pass);
+      before.moveToSec = pass.moveFromSec;
+    }
+  });
+}
+
+function planPhases(passes, arenaLengthM) {
+  const groups = splitBefore(
+    passes,
+    (pass, before) => !pass.route.spot !== !before.route.spot,
+  );
+  const stations = groups.map(
+    group => group[0].route.spot && placeStation(group, arenaLengthM),
+  );
+  const phases = [];
+  const fadeSecs = [];
+  // Headings run on through a run, so that nothing has to turn back by 360.
+  let end = null;
+  groups.forEach((group, index) => {
+    if (stations[index]) {
+      stations[index].forEach((placed, at) => {
+        const fromDeg = end?.headingDeg ?? placed.headingDeg;
+        const headingDeg = fromDeg + wrapDeg(placed.headingDeg - fromDeg);
+        const phase = planSpot(group[at], {...placed, headingDeg});
+        group[at].phaseIndex = phases.push(phase) - 1;
+        end = alongSpot(phase.spot, 1);
+      });
+      return;
+    }
+    const toStop = stations[index + 1]?.[0];
+    const {phase, joins} = planTravel(group, end, toStop, arenaLengthM);
+    const phaseIndex = phases.push(phase) - 1;
+    group.forEach(pass => (pass.phaseIndex = phaseIndex));
+    fadeSecs.push(...unrideableSecs(group, phase, joins, arenaLengthM));
+    const last = phase.line[phase.line.length - 1];
+    end = {headingDeg: last.headingDeg + last.turnDegPerM * last.lengthM};
+  });
+  return {phases, fadeSecs: new Set(fadeSecs)};
+}
+
+/** Usually one run; more where the horse has to fade past a join. */
+export function planRuns(passes, arenaLengthM) {
+  shareHaltEdges(passes);
+  const {phases, fadeSecs} = planPhases(passes, arenaLengthM);
+  const parts = splitBefore(passes, pass => fadeSecs.has(pass.startSec));
+  if (parts.length > 1) {
+    parts.slice(1).forEach(([pass]) => (pass.isTooTight = true));
+    return parts.flatMap(part => planRuns(part, arenaLengthM));
+  }
+  const {endSec} = passes[passes.length - 1];
+  const side = passes.find(pass => pass.route.rein)?.route.rein ?? 1;
+  const {hooves, gaits} = planLegs(
+    passes.flatMap(pass => pass.gaits),
+    endSec,
+    side,
+  );
+  const run = {
+    startSec: passes[0].startSec,
+    endSec,
+    arenaLengthM,
+    phases,
+    hooves,
+    gaits,
+    ...planCarriage(passes, gaits),
+  };
+  return [{run, passes}];
+}

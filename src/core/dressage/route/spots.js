@@ -1,0 +1,91 @@
+// Halts, rein-back, piaffe and turns, as shapes (see lines.js) that give a
+// `spot` in place of sections.
+import {inwardDeg} from '../arena';
+import {advance, limit, wrapDeg} from '../geometry';
+import {
+  SADDLE_TO_HIPS_M,
+  SADDLE_TO_SHOULDERS_M,
+  SADDLE_TO_TAIL_M,
+} from '../horse';
+import {fieldOf} from '../movements';
+import {clearanceM, insidePoint} from '../pieces';
+import {alongSpot, standingAt} from '../spot';
+import {ABOUT_TURN_DEG, reinAtWall, squareDeg, turnSizeDeg} from './rein';
+
+const TURN_LEEWAY_DEG = 45;
+const MAX_PIROUETTE_DIAMETER_M = 5;
+// The hind legs carry on a little into a half turn, so it ends near its letter.
+const HALF_TURN_CREEP_M = 0.5;
+// A wider working half-pirouette starts off the line, so as not to end far off.
+const MAX_END_OFFSET_M = 2.4;
+
+/** A horse that comes to a wall at an angle turns onto the track to stop. */
+function facingDeg({movement, from, arena, headingDeg, aheadDeg}) {
+  const inward = inwardDeg(from, arena);
+  if (headingDeg === null) {
+    const unaided = inward === null || from.y === 0 ? 90 : inward - 90;
+    const ahead = aheadDeg();
+    return ahead === null ? unaided : ahead - (movement.turnDeg ?? 0);
+  }
+  if (inward !== null && turnSizeDeg(headingDeg, inward) > 90.01) {
+    const ahead = aheadDeg();
+    const goesOn =
+      ahead === null
+        ? turnSizeDeg(headingDeg, inward) < 150
+        : turnSizeDeg(headingDeg, ahead) <= ABOUT_TURN_DEG;
+    const rein =
+      reinAtWall(from, headingDeg, arena) ||
+      reinAtWall(from, ahead ?? inward, arena);
+    if (goesOn && rein && movement.turnDeg !== 180) {
+      return inward - rein * 90;
+    }
+  }
+  const square = squareDeg(headingDeg);
+  return turnSizeDeg(headingDeg, square) < 6 ? square : headingDeg;
+}
+
+function turn({step, movement, standing, aheadDeg}, start, side) {
+  const diameterM = fieldOf(step, 'circleDiameterM') ?? 0;
+  if (diameterM > MAX_PIROUETTE_DIAMETER_M) {
+    return {reason: 'too-wide', maxDiameterM: MAX_PIROUETTE_DIAMETER_M};
+  }
+  const usualDeg = side * movement.turnDeg;
+  const endDeg = start.headingDeg + usualDeg;
+  const offDeg = wrapDeg((aheadDeg() ?? endDeg) - endDeg);
+  const extraDeg =
+    Math.abs(offDeg) > 179
+      ? 0
+      : limit(offDeg, -TURN_LEEWAY_DEG, TURN_LEEWAY_DEG);
+  const onForehand = movement.key === 'turn-on-forehand';
+  const isHalf = movement.turnDeg === 180;
+  const outM = isHalf && !standing ? diameterM - MAX_END_OFFSET_M : 0;
+  return {
+    spot: {
+      ...start,
+      ...advance(start, start.headingDeg - side * 90, Math.max(0, outM)),
+      turnDeg: usualDeg + extraDeg,
+      pivotM: onForehand ? SADDLE_TO_SHOULDERS_M : -SADDLE_TO_HIPS_M,
+      creepM: isHalf && !onForehand ? HALF_TURN_CREEP_M : 0,
+      radiusM: diameterM / 2,
+    },
+  };
+}
+
+export function onTheSpot(setting, side) {
+  const {movement, from, standing, arenaLengthM, lengthM} = setting;
+  const start = standingAt(
+    standing ?? {
+      ...insidePoint(from, arenaLengthM),
+      headingDeg: facingDeg(setting),
+    },
+  );
+  if (movement.turnDeg) {
+    return turn(setting, start, side);
+  }
+  if (movement.key !== 'rein-back') {
+    return {spot: start};
+  }
+  const spot = {...start, backM: lengthM};
+  const tail = advance(alongSpot(spot, 1), spot.headingDeg, -SADDLE_TO_TAIL_M);
+  return clearanceM(tail, arenaLengthM) < 0 ? {reason: 'against-wall'} : {spot};
+}
