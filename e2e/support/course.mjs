@@ -1,4 +1,4 @@
-import {item} from './app.mjs';
+import {button, closeSheet, field, item} from './app.mjs';
 
 // The room that the fitted arena leaves round itself for its metre marks.
 const MARGIN_PX = 28;
@@ -32,3 +32,23 @@ export const courseWith = (obstacles, fields = {}) =>
     })),
     ...fields,
   });
+
+export const tap = (page, {x, y}) => page.touchscreen.tap(x, y);
+
+export const type = async (page, name, text) => {
+  await field(page, name).fill(text);
+  await field(page, name).press('Enter');
+};
+
+/** An obstacle's [across, along, angle], read from its sheet by way of the list. */
+export const poseOf = async (page, name) => {
+  await button(page, 'List').tap();
+  await button(page.getByRole('dialog'), name).tap();
+  await button(page, 'Edit').tap();
+  const pose = await Promise.all(
+    ['Across', 'Along', 'Angle'].map(each => field(page, each).inputValue()),
+  );
+  await closeSheet(page);
+  await button(page, 'Close').tap();
+  return pose.map(Number);
+};

@@ -58,10 +58,14 @@ export const useCourseCamera = ({arenaWidthM, arenaLengthM}) => {
         move(moveCamera(camera, arena, spot, middleOf(camera), BUTTON_ZOOM));
         rest();
       },
-      onLayout: ({nativeEvent: {layout}}) =>
+      onLayout: ({nativeEvent: {layout}}) => {
+        const laidOut = {widthPx: layout.width, heightPx: layout.height};
         // A screen hidden under another is laid out with no size.
-        layout.height > 0 &&
-        setSize({widthPx: layout.width, heightPx: layout.height}),
+        if (layout.height > 0) {
+          move(latest.current ?? fitCamera(arena, laidOut));
+          setSize(laidOut);
+        }
+      },
     };
   }, [arena, live]);
 

@@ -22,7 +22,7 @@ export const kindMeasure = ({spacingM, spreadM, parts}, t) => {
   }
   return spreadM
     ? t('course.spread', {value: spreadM})
-    : t('common.metres', {value: parts.at(-1).widthM});
+    : t('course.wide', {value: parts.at(-1).widthM});
 };
 
 export const obstacleFacts = (obstacle, t) =>

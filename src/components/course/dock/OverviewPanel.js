@@ -73,5 +73,9 @@ export const OverviewPanel = ({course, tools}) => {
 };
 
 const styles = StyleSheet.create({
-  figures: {paddingHorizontal: space.xxl, justifyContent: 'space-between'},
+  figures: {
+    paddingHorizontal: space.xl,
+    columnGap: space.md,
+    justifyContent: 'space-between',
+  },
 });

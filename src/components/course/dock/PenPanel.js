@@ -7,16 +7,24 @@ import {PanelHeader} from './PanelHeader';
 
 export const PenPanel = ({tools: {pen, savePen, finishLine}}) => {
   const {t} = useTranslation();
+  const isLine = pen.points.length > 1;
   return (
     <>
       <PanelHeader
         title={
-          pen.lengthM
+          isLine
             ? t('common.metres', {value: pen.lengthM})
             : t('course.ridingLine')
         }
-        facts={t('course.drawHint')}>
-        <Button compact label={t('common.done')} onPress={finishLine} />
+        facts={t(
+          pen.points.length === 1 ? 'course.nextPointHint' : 'course.drawHint',
+        )}>
+        <Button
+          compact
+          variant={isLine ? 'primary' : 'secondary'}
+          label={t(isLine ? 'common.done' : 'common.cancel')}
+          onPress={finishLine}
+        />
       </PanelHeader>
       <GaitPicker hideLabel line={pen} onChange={savePen} style={styles.gait} />
     </>

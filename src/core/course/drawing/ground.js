@@ -6,6 +6,7 @@ import {placePoint, rectangle} from '../geometry';
 import {arrowHeadPath, centredText} from './marks';
 
 const ENTRY_WIDTH_M = 3;
+const LETTER_PX = 12;
 const MARK_PX = 10;
 const MARK_OFFSET_PX = 13;
 const LEAST_MARK_GAP_PX = 34;
@@ -95,6 +96,20 @@ const metreMarks = (course, projection, sight) => {
   ];
 };
 
+// The ends go by their dressage letters, as the entry and the angles refer to them.
+const endLetters = ({arenaWidthM, arenaLengthM}, projection) => {
+  const insetM = LETTER_PX / projection.pxPerM;
+  return Object.entries({A: insetM, C: arenaLengthM - insetM}).map(
+    ([letter, y]) =>
+      centredText(
+        letter,
+        project(projection, {x: arenaWidthM / 2, y}),
+        LETTER_PX,
+        plan.muted,
+      ),
+  );
+};
+
 const EVERYWHERE = {
   minX: -Infinity,
   maxX: Infinity,
@@ -121,6 +136,7 @@ export const groundShapes = (course, projection, sight = EVERYWHERE) => {
     stroked(gridPath(course, 5, projection), plan.gridBold, finePx),
     stroked(outline, plan.ink, 2),
     ...entryShapes(course, projection),
+    ...endLetters(course, projection),
     ...metreMarks(course, projection, sight),
   ];
 };

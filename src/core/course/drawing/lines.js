@@ -57,7 +57,7 @@ const arrowsPath = (samples, obstacles, projection) => {
   const lengthM = samples.at(-1).atM;
   const gaps = Math.min(
     MOST_ARROWS,
-    Math.ceil((lengthM * projection.pxPerM) / ARROW_EVERY_PX),
+    Math.floor((lengthM * projection.pxPerM) / ARROW_EVERY_PX + 1.7),
   );
   const pixelAt = atM => project(projection, pointAlong(samples, atM));
   const arrowM = ARROW_PX / projection.pxPerM;

@@ -17,7 +17,7 @@ const stroked = (stroke, strokeWidth, more) => ({
 
 // From the ground up. Poles are drawn thicker than life from afar, or they would vanish.
 const inksAt = pxPerM => {
-  const polePx = clamp(pxPerM * 0.26, 1.8, 2.5 + pxPerM * 0.08);
+  const polePx = clamp(1 + pxPerM * 0.24, 1.8, 3 + pxPerM * 0.07);
   const finePx = clamp(pxPerM * 0.06, 0.4, 1.2);
   const edged = fill => ({fill, stroke: plan.ink, strokeWidth: finePx});
   return {
@@ -34,12 +34,12 @@ const inksAt = pxPerM => {
     }),
     slimPole: stroked(plan.ink, polePx * 0.6),
     poleEdge: stroked(plan.ink, polePx),
-    stripe: stroked(plan.paper, polePx * 0.55),
+    stripe: stroked(plan.paper, polePx * 0.5),
     groundPole: stroked(plan.groundPole, polePx * 0.6),
     solid: {fill: plan.ink},
     cone: edged(plan.cone),
     coneTip: {fill: plan.paper},
-    arrow: stroked(plan.ink, clamp(pxPerM * 0.1, 0.8, 2)),
+    arrow: stroked(plan.ink, clamp(0.6 + pxPerM * 0.08, 0.8, 2)),
     arrowHead: {fill: plan.ink},
     whiteFlag: edged(plan.paper),
     redFlag: {fill: plan.redFlag},
@@ -66,7 +66,7 @@ const createPen = (paths, projection, place) => {
 };
 
 /** How far the direction arrow reaches beyond the obstacle. */
-export const arrowReachPx = pxPerM => clamp(pxPerM * 1.3, 7, 26);
+export const arrowReachPx = pxPerM => clamp(5 + pxPerM, 8, 26);
 
 // An arrow through the fence, and its flags: red on the rider's right, white on the left.
 const drawDirection = (pen, {depthM, parts}, pxPerM) => {
