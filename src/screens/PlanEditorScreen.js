@@ -1,8 +1,11 @@
 import {Screen} from '../components/Screen';
-import {TopBar} from '../components/TopBar';
+import {DocumentGate} from '../components/editor';
+import {PlanEditor} from '../components/plan';
 
-export const PlanEditorScreen = () => (
-  <Screen>
-    <TopBar />
-  </Screen>
+export const PlanEditorScreen = ({route}) => (
+  <DocumentGate kind="plan" id={route.params.id}>
+    <Screen>
+      <PlanEditor />
+    </Screen>
+  </DocumentGate>
 );

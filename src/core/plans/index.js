@@ -1,2 +1,9 @@
-export {totalMinutes, withExercise, withoutExercise} from './exercises';
-export {TEMPLATES, findTemplates, planFromTemplate} from './templates';
+export {totalMinutes, withExercise} from './exercises';
+export {
+  TEMPLATES,
+  exerciseFrom,
+  findTemplates,
+  planFromTemplate,
+  readyMadeExercises,
+} from './templates';
+export {builtInLinkRows, isLinkable, linkedBuiltInRoutine} from './links';

@@ -13,6 +13,15 @@ export const TEMPLATES = templates.map(template => ({
   })),
 }));
 
+/** The whole catalogue, each entry with the minutes that a lesson gives it. */
+export const readyMadeExercises = () => {
+  const taught = keyBy(
+    TEMPLATES.flatMap(({exercises}) => exercises),
+    'key',
+  );
+  return catalogue.map(({key}) => taught[key]);
+};
+
 // Lessons built round the chosen focus come before those that only touch on it.
 export const findTemplates = ({level = null, focus = null}) => {
   const found = TEMPLATES.filter(
@@ -33,8 +42,17 @@ const notesFor = exercises =>
     exercises.some(({heightCm}) => heightCm > RAISED_POLE_CM) && 'fences',
   ].filter(Boolean);
 
-// The template as a plan's fields, in the language of `t`, sharing no object with it.
+/** A catalogue entry as an exercise's fields, in the language of `t`. */
+export const exerciseFrom = ({key, minutes, linkedId = null}, t) => ({
+  name: t(`lessonExercises.${key}.name`),
+  minutes,
+  instructions: t(`lessonExercises.${key}.instructions`),
+  linkedId,
+});
+
+/** The template as a plan's fields, sharing no object with it. */
 export const planFromTemplate = (template, t, newId) => ({
+  kind: 'plan',
   title: t(template.titleKey),
   goal: t(template.goalKey),
   description: notesFor(template.exercises)
@@ -43,11 +61,8 @@ export const planFromTemplate = (template, t, newId) => ({
   level: template.level,
   focus: [...template.focus],
   fromTemplateKey: template.key,
-  exercises: template.exercises.map(({key, minutes, linkedId = null}) => ({
+  exercises: template.exercises.map(entry => ({
     id: newId(),
-    name: t(`lessonExercises.${key}.name`),
-    minutes,
-    instructions: t(`lessonExercises.${key}.instructions`),
-    linkedId,
+    ...exerciseFrom(entry, t),
   })),
 });

@@ -1,0 +1,59 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colours, radius, space} from '../../constants/theme';
+import {describeRefusal} from '../../i18n/describeRefusal';
+import {loadItem} from '../../stores/libraryStore';
+import {Notice} from '../Notice';
+import {CourseDiagram} from '../course/CourseDiagram';
+import {LinkButton} from './LinkButton';
+import {useLink} from './useLink';
+
+// Seen from the side, an arena lies across the screen and leaves room for the words.
+const HEIGHT_SHARE = {course: 0.66, routine: 0.55};
+
+export const LinkedDiagram = ({exercise}) => {
+  const link = useLink(exercise.linkedId);
+  const [widthPx, setWidthPx] = useState(0);
+  const [{item = link?.routine, error}, setLoaded] = useState({});
+  const row = link?.row;
+
+  // The row changes when the item is edited from here, which draws it afresh.
+  useEffect(() => {
+    if (row) {
+      loadItem(row.id).then(
+        loaded => setLoaded({item: loaded}),
+        reason => setLoaded({error: reason}),
+      );
+    }
+  }, [row]);
+
+  if (!link) {
+    return null;
+  }
+  if (error) {
+    return <Notice message={describeRefusal(error, 'document.unreadable')} />;
+  }
+  const size = {widthPx, heightPx: widthPx * HEIGHT_SHARE[link.kind]};
+  const drawn = widthPx > 0 && item?.kind;
+  return (
+    <View style={styles.card}>
+      <View
+        style={{height: size.heightPx}}
+        onLayout={({nativeEvent}) => setWidthPx(nativeEvent.layout.width)}>
+        {drawn === 'course' && (
+          <CourseDiagram course={item} seenFrom="side" {...size} />
+        )}
+      </View>
+      <LinkButton exercise={exercise} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+});

@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedRef} from 'react-native-reanimated';
+import {v4 as uuid} from 'uuid';
+import {LIMITS} from '../../constants/limits';
+import {space} from '../../constants/theme';
+import {useDocument, useDocumentActions} from '../../hooks/useDocument';
+import {showToast} from '../../stores/toastStore';
+import {ActionBar} from '../ActionBar';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {SortableRows} from '../SortableRows';
+import {EditorBar, TitleInput} from '../editor';
+import {ExerciseRow} from './ExerciseRow';
+import {ExerciseSheet} from './ExerciseSheet';
+import {PlanSummary} from './PlanSummary';
+import {useExerciseEdits} from './useExerciseEdits';
+
+const BLANK = {name: '', minutes: 10, instructions: '', linkedId: null};
+
+export const PlanEditor = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const exercises = useDocument(plan => plan.exercises);
+  const {snapshot} = useDocumentActions();
+  const {move} = useExerciseEdits();
+  const scrollRef = useAnimatedRef();
+  const [edited, setEdited] = useState(null);
+
+  const renderRow = useCallback(
+    ({item, index}) => (
+      <ExerciseRow exercise={item} number={index + 1} onEdit={setEdited} />
+    ),
+    [],
+  );
+  // Refused before the form opens, so that nothing is typed in vain.
+  const add = () =>
+    exercises.length < LIMITS.exercises
+      ? setEdited({...BLANK, id: uuid()})
+      : showToast(t('refusal.tooMany_exercises', {limit: LIMITS.exercises}));
+  const closeSheet = () => {
+    setEdited(null);
+    if (!edited.name) {
+      scrollRef.current.scrollToEnd();
+    }
+  };
+
+  return (
+    <>
+      <EditorBar />
+      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <TitleInput />
+        <PlanSummary />
+        {exercises.length ? (
+          <View style={styles.rows}>
+            <SortableRows
+              data={exercises}
+              renderItem={renderRow}
+              onMove={move}
+              scrollRef={scrollRef}
+            />
+          </View>
+        ) : (
+          <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />
+        )}
+      </Animated.ScrollView>
+      <ActionBar>
+        <Button
+          variant={exercises.length ? 'secondary' : 'primary'}
+          label={t('plan.add')}
+          onPress={add}
+        />
+        {exercises.length > 0 && (
+          <Button
+            icon={Play}
+            label={t('plan.follow')}
+            onPress={() =>
+              navigation.navigate('FollowPlan', {plan: snapshot()})
+            }
+          />
+        )}
+      </ActionBar>
+      {edited && <ExerciseSheet exercise={edited} onClose={closeSheet} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+});

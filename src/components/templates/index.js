@@ -1,0 +1,3 @@
+export {GuideEntry} from './GuideEntry';
+export {TemplateCard} from './TemplateCard';
+export {TemplateSheet} from './TemplateSheet';
