@@ -1,4 +1,4 @@
-import React, {memo} from 'react';
+import {memo} from 'react';
 import {Circle, G, Path, Rect, Text} from 'react-native-svg';
 
 const ELEMENTS = {circle: Circle, group: G, path: Path, rect: Rect, text: Text};

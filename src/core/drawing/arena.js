@@ -72,10 +72,10 @@ export function boardsPath({arena, projection, standBackM}) {
 function gridPath({arena, projection}, everyM) {
   const {widthM, lengthM} = arenaSize(arena);
   const points = [];
-  for (let x = everyM; x < widthM; x += everyM) {
+  for (let x = everyM.x; x < widthM; x += everyM.x) {
     points.push({x, y: 0, jump: true}, {x, y: lengthM});
   }
-  for (let y = everyM; y < lengthM; y += everyM) {
+  for (let y = everyM.y; y < lengthM; y += everyM.y) {
     points.push({x: 0, y, jump: true}, {x: widthM, y});
   }
   return linePath(projection, points);
@@ -99,7 +99,7 @@ function centreLinePath({arena, projection, letterPx}) {
   );
 }
 
-/** The footing, centre line and boards, with a grid if `gridM` is given. */
+/** The footing, centre line and boards, with a grid if its cell `gridM` ({x, y}) is given. */
 export function groundShapes(layout, palette, {gridM, boardsPx = 1.5} = {}) {
   const stroke = (d, colour, strokeWidth) => ({
     type: 'path',

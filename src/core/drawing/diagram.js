@@ -5,13 +5,17 @@ import {linePath} from './paths';
 // As on a test diagram, so that gaits differ without colour: dots, dashes, a full line.
 const GAIT_DASHES = {walk: [0.1, 2], trot: [3, 2.2]};
 
-/** The stroke of a gait's line, also for a legend. */
-export const gaitStroke = (gait, palette, strokeWidth) => ({
+const solidStroke = (gait, palette, strokeWidth) => ({
   fill: 'none',
   stroke: palette.gait[gait],
   strokeWidth,
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
+});
+
+/** The stroke of a gait's line, also for a legend. */
+export const gaitStroke = (gait, palette, strokeWidth) => ({
+  ...solidStroke(gait, palette, strokeWidth),
   ...(GAIT_DASHES[gait] && {
     strokeDasharray: GAIT_DASHES[gait]
       .map(dash => dash * strokeWidth)
@@ -22,11 +26,11 @@ export const gaitStroke = (gait, palette, strokeWidth) => ({
 export const lineShape = (
   projection,
   palette,
-  {points, gait, widthPx = 2, opacity = 1},
+  {points, gait, widthPx = 2, opacity = 1, solid = false},
 ) => ({
   type: 'path',
   d: linePath(projection, points),
-  ...gaitStroke(gait, palette, widthPx),
+  ...(solid ? solidStroke : gaitStroke)(gait, palette, widthPx),
   strokeOpacity: opacity,
 });
 

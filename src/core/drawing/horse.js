@@ -1,4 +1,5 @@
 import {RAD_PER_DEG} from '../dressage/geometry';
+import {HOOVES} from '../dressage/horse';
 import {bodyPath, hairPath, sheenPath} from './horseBody';
 import {hoofPath, legsPath} from './horseLegs';
 import {
@@ -12,10 +13,10 @@ import {
 } from './horseParts';
 import {pair, tenths} from './paths';
 import {project, rotationDeg} from './projection';
-import {HOOVES, MM_PER_M, beside, horseSkeleton, joint} from './skeleton';
+import {MM_PER_M, beside, horseSkeleton, joint} from './skeleton';
 
-/** The box, in the drawing's millimetres, that holds the horse in any pose. */
-export const HORSE_BOX_MM = {x: -1250, y: -2200, width: 2500, height: 4100};
+/** The box, in the drawing's millimetres, that holds any pose. The saddle is its centre. */
+export const HORSE_BOX_MM = {x: -1250, y: -2150, width: 2500, height: 4300};
 
 function reinsPath(skeleton, headLength) {
   'worklet';
@@ -62,7 +63,7 @@ export function drawHorse(pose, detail) {
     place: skeleton.place,
     opacity: pose.opacity,
     paths,
-    parts: {
+    places: {
       head: {
         x: poll.x,
         y: poll.y,
@@ -131,7 +132,7 @@ export function horseShape(
     opacity = 1,
   },
 ) {
-  const {place, paths, parts} = drawHorse(pose, detail);
+  const {place, paths, places} = drawHorse(pose, detail);
   const {x, y} = project(projection, place);
   const deg = rotationDeg(projection, place.headingDeg);
   const scale = (projection.pxPerM * enlarge) / MM_PER_M;
@@ -145,7 +146,7 @@ export function horseShape(
         : {
             type: 'group',
             shapes: layer.shapes,
-            ...(layer.part && {transform: placing(parts[layer.part])}),
+            ...(layer.part && {transform: placing(places[layer.part])}),
           },
     ),
   };

@@ -1,7 +1,6 @@
+import {HOOVES} from '../dressage/horse';
 import {pair, roundedOutline} from './paths';
-import {HOOVES, beside, joint} from './skeleton';
-
-const LEG_ROOT_MM = 140;
+import {LEG_ROOT_MM, beside, joint} from './skeleton';
 
 /**
  * A horseshoe round a joint, toe forward. `fullness` runs from 0, where the

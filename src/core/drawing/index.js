@@ -6,6 +6,9 @@
 export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
 export {arenaDiagram, gaitStroke, lineShape} from './diagram';
 export {HORSE_BOX_MM, drawHorse, horseLayers, horseShape} from './horse';
-export {linePath} from './paths';
-export {createProjection, project, rotationDeg} from './projection';
-export {HOOVES, MM_PER_M} from './skeleton';
+export {linePath, periodIn} from './paths';
+export {createProjection, project, rescale, rotationDeg} from './projection';
+export {HOOVES} from '../dressage/horse';
+export {MM_PER_M} from './skeleton';
+export {HEAD_ON_BOX_MM, drawHeadOn, headOnLayers} from './headOn';
+export {closeUpLineShapes, ghostPoses, linesAround, printPaths} from './traces';

@@ -38,3 +38,9 @@ export function linePath(projection, points) {
   }
   return d;
 }
+
+/** The period nearest to `wanted` that goes a whole number of times into `span`. */
+export const periodIn = (span, wanted) => {
+  const times = Math.round(Math.abs(span) / wanted);
+  return times ? Math.abs(span) / times : wanted;
+};

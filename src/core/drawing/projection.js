@@ -19,6 +19,16 @@ export function createProjection({
   return {pxPerM, turnDeg, cos, sin, centreM, centrePx};
 }
 
+export function rescale(projection, pxPerM) {
+  const {cos, sin} = projection;
+  return {
+    ...projection,
+    pxPerM,
+    cos: Math.sign(cos) * pxPerM,
+    sin: Math.sign(sin) * pxPerM,
+  };
+}
+
 export function project(projection, point) {
   'worklet';
   const {cos, sin, centreM, centrePx} = projection;

@@ -1,18 +1,25 @@
 import {RAD_PER_DEG, wrapDeg} from '../dressage/geometry';
+import {
+  HOOVES,
+  HOOVES_APART_M,
+  SADDLE_TO_HIPS_M,
+  SADDLE_TO_SHOULDERS_M,
+} from '../dressage/horse';
 
 // The horse is drawn in its own frame: millimetres, the saddle at the origin, the nose up.
 // A joint is {x, y, turn, sin, cos}, `turn` being radians to the horse's left.
 
 export const MM_PER_M = 1000;
-export const HOOVES = ['LF', 'RF', 'LH', 'RH'];
 
-const BACK_MM = 1100;
-const SADDLE_MM = 730;
+export const LEG_ROOT_MM = (HOOVES_APART_M / 2) * MM_PER_M;
+
+const SADDLE_MM = SADDLE_TO_HIPS_M * MM_PER_M;
+const BACK_MM = SADDLE_MM + SADDLE_TO_SHOULDERS_M * MM_PER_M;
 const NECK_ROOT_MM = 1300;
 const NECK_JOINTS = 4;
 const NECK_MM = {collected: 520, working: 610, stretched: 830};
 // The neck carries on the body's curve more gently: overbending it is a fault.
-const NECK_SHARE_OF_BEND = 0.3;
+const NECK_SHARE_OF_BEND = 0.12;
 const POLL_SHARE_OF_FLEXION = 0.35;
 
 export function joint(x, y, turn) {

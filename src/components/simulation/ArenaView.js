@@ -1,0 +1,66 @@
+import {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
+
+import {palettes} from '../../constants/stageTheme';
+import {arenaDiagram, fitArena, linesAround} from '../../core/drawing';
+import {arenaScene} from '../../core/playback';
+import {Drawing} from '../arena';
+import {Ghosts} from './Ghosts';
+import {MovingHorse} from './MovingHorse';
+
+const HORSE_PX = 54;
+
+/** The whole arena. It is redrawn once a movement; only the horse above it moves. */
+export const ArenaView = memo(
+  ({
+    routine,
+    ride,
+    sec,
+    stepIndex,
+    widthPx,
+    heightPx,
+    seenFrom,
+    showsAhead,
+  }) => {
+    const layout = useMemo(
+      () =>
+        fitArena({
+          arena: ride.arena,
+          widthPx,
+          heightPx,
+          seenFrom,
+          horsePx: HORSE_PX,
+        }),
+      [ride.arena, widthPx, heightPx, seenFrom],
+    );
+    const {projection, enlarge} = layout;
+    const {from, via, to} = routine.steps[stepIndex];
+    const shapes = arenaDiagram({
+      layout,
+      palette: palettes.stage,
+      lines: linesAround(ride, stepIndex, showsAhead),
+      activePoints: [from, via, to],
+    });
+    const scene = useDerivedValue(() =>
+      arenaScene(ride, sec.value, projection),
+    );
+    return (
+      <View
+        testID="arena-view"
+        style={[styles.view, {width: widthPx, height: heightPx}]}>
+        <Drawing shapes={shapes} widthPx={widthPx} heightPx={heightPx} />
+        <Ghosts ride={ride} sec={sec} stepIndex={stepIndex} layout={layout} />
+        <MovingHorse
+          scene={scene}
+          pxPerM={projection.pxPerM * enlarge}
+          detail="plain"
+        />
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  view: {overflow: 'hidden'},
+});

@@ -1,0 +1,33 @@
+import {memo, useMemo} from 'react';
+import {useDerivedValue} from 'react-native-reanimated';
+
+import {palettes} from '../../constants/stageTheme';
+import {HEAD_ON_BOX_MM, drawHeadOn, headOnLayers} from '../../core/drawing';
+import {poseAt} from '../../core/dressage';
+import {MovingLayers} from './MovingLayers';
+
+const palette = palettes.stage;
+const SIDEWAYS = ['half-pass', 'zig-zag', 'leg-yield'];
+const INSIDE_LEGS_CROSS = ['shoulder-fore', 'shoulder-in', 'leg-yield'];
+
+/** The four legs as a judge sees them coming. `side` is the side of the bend. */
+export const HeadOn = memo(({ride, sec, lateralKey, side, gait, widthPx}) => {
+  const facingHorse = SIDEWAYS.includes(lateralKey);
+  const drawing = useDerivedValue(() => ({
+    paths: drawHeadOn(poseAt(ride, sec.value), facingHorse),
+  }));
+  const leftCrosses =
+    INSIDE_LEGS_CROSS.includes(lateralKey) === (side === 'left');
+  const layers = useMemo(
+    () => headOnLayers({coat: palette.gait[gait], palette, leftCrosses}),
+    [gait, leftCrosses],
+  );
+  return (
+    <MovingLayers
+      drawing={drawing}
+      layers={layers}
+      boxMm={HEAD_ON_BOX_MM}
+      pxPerMm={widthPx / HEAD_ON_BOX_MM.width}
+    />
+  );
+});

@@ -1,0 +1,40 @@
+import {memo, useMemo} from 'react';
+import {useAnimatedStyle} from 'react-native-reanimated';
+
+import {palettes} from '../../constants/stageTheme';
+import {HORSE_BOX_MM, MM_PER_M, horseLayers} from '../../core/drawing';
+import {useSampled} from '../../hooks/useSampled';
+import {MovingLayers} from './MovingLayers';
+import {MovingView} from './MovingView';
+
+const palette = palettes.stage;
+
+/** The horse of a scene from `core/playback`, in the colour of its gait. */
+export const MovingHorse = memo(({scene, pxPerM, detail, children}) => {
+  const gait = useSampled(() => {
+    'worklet';
+    return scene.value.gait;
+  });
+  const layers = useMemo(
+    () => horseLayers({coat: palette.gait[gait], palette, detail}),
+    [gait, detail],
+  );
+  const fading = useAnimatedStyle(() => ({opacity: scene.value.opacity}));
+  const pxPerMm = pxPerM / MM_PER_M;
+  return (
+    <MovingView
+      drawing={scene}
+      name="horse"
+      widthPx={HORSE_BOX_MM.width * pxPerMm}
+      heightPx={HORSE_BOX_MM.height * pxPerMm}
+      style={fading}>
+      <MovingLayers
+        drawing={scene}
+        layers={layers}
+        boxMm={HORSE_BOX_MM}
+        pxPerMm={pxPerMm}>
+        {children}
+      </MovingLayers>
+    </MovingView>
+  );
+});

@@ -1,0 +1,56 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Music from 'lucide-react-native/icons/music';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space, stageColours} from '../../constants/theme';
+import {musicSectionAt} from '../../core/playback';
+import {formatClock} from '../../core/typedValues';
+import {useShownSec} from '../../hooks/useShownSec';
+import {AppText} from '../AppText';
+
+/** In a freestyle, the music that is playing and the target time. */
+export const MusicLine = memo(({routine, sec}) => {
+  const {t} = useTranslation();
+  const shownSec = useShownSec(sec, true);
+  const section = musicSectionAt(routine, shownSec);
+  const name = section && (section.name || t('simulation.unnamedMusic'));
+  const {targetSec} = routine;
+  return (
+    <View style={styles.line}>
+      <Music
+        size={14}
+        color={section ? stageColours.accentInk : stageColours.muted}
+        aria-hidden
+      />
+      <AppText
+        variant="caption"
+        tone={section ? 'accentInk' : 'muted'}
+        numberOfLines={1}
+        testID="music"
+        style={styles.name}>
+        {name ?? t('simulation.noMusic')}
+      </AppText>
+      {targetSec ? (
+        <>
+          <Flag size={14} color={stageColours.warning} aria-hidden />
+          <AppText
+            variant="caption"
+            tone={shownSec > targetSec ? 'warning' : 'muted'}>
+            {t('simulation.target', {time: formatClock(targetSec)})}
+          </AppText>
+        </>
+      ) : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: space.xs,
+  },
+  name: {flex: 1},
+});

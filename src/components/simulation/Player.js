@@ -1,0 +1,132 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius, space, stageColours} from '../../constants/theme';
+import {useKeys} from '../../hooks/useKeys';
+import {SPEEDS, usePlayback} from '../../hooks/usePlayback';
+import {Sheet} from '../Sheet';
+import {Caption} from './Caption';
+import {MovementList} from './MovementList';
+import {ScrubBar} from './ScrubBar';
+import {Stage} from './Stage';
+import {StageBar} from './StageBar';
+import {Tools} from './Tools';
+import {Transport} from './Transport';
+
+const TABLET_PX = 700;
+const LOW_PX = 520;
+const CONTROLS_PX = 360;
+
+export const Player = ({routine, ride, startStepIndex}) => {
+  const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const playback = usePlayback(ride, startStepIndex);
+  const [view, setView] = useState('arena');
+  const [seenFrom, setSeenFrom] = useState('A');
+  const [isListOpen, setIsListOpen] = useState(false);
+  const isLandscape = width > height;
+  const isWide = isLandscape || width >= TABLET_PX;
+  const isLow = isLandscape && height < LOW_PX;
+  const turn = () => setSeenFrom(seenFrom === 'A' ? 'C' : 'A');
+
+  useKeys({
+    ' ': playback.togglePlay,
+    k: playback.togglePlay,
+    arrowleft: playback.previousStep,
+    arrowright: playback.nextStep,
+    ',': playback.previousFootfall,
+    '.': playback.nextFootfall,
+    ...Object.fromEntries(
+      SPEEDS.map((speed, index) => [index + 1, () => playback.setSpeed(speed)]),
+    ),
+    l: () => playback.toggleMode('loop'),
+    r: () => playback.toggleMode('rehearse'),
+    t: turn,
+    v: () => setView(view === 'arena' ? 'closeUp' : 'arena'),
+    0: () => playback.jumpTo(0),
+  });
+
+  const shown = {routine, ride, playback};
+  const controlsPx = Math.min(CONTROLS_PX, Math.max(width * 0.4, 312));
+  return (
+    <View style={[styles.fill, isLandscape && styles.row]}>
+      <View style={[styles.fill, isLow && styles.lowStage]}>
+        <StageBar
+          title={routine.title}
+          view={isWide ? null : view}
+          onView={setView}
+          seenFrom={seenFrom}
+          onTurn={turn}
+          upright={isLow}
+        />
+        <Stage {...shown} view={isWide ? 'both' : view} seenFrom={seenFrom} />
+      </View>
+      <View
+        style={[
+          styles.panel,
+          isLandscape
+            ? [styles.side, {width: controlsPx}]
+            : isWide && styles.row,
+          {paddingBottom: Math.max(insets.bottom, isLow ? 0 : space.xs)},
+        ]}>
+        {isWide && (
+          <View style={styles.fill}>
+            <MovementList
+              {...shown}
+              onChoose={playback.jumpTo}
+              style={[StyleSheet.absoluteFill, !isLow && styles.list]}
+            />
+          </View>
+        )}
+        <View
+          style={[
+            styles.controls,
+            isLandscape ? styles.underList : isWide && {width: CONTROLS_PX},
+            isLow && styles.low,
+          ]}>
+          <Caption {...shown} />
+          <ScrubBar {...shown} />
+          <Transport playback={playback} compact={isLow} />
+          <Tools
+            playback={playback}
+            onOpenList={isWide ? null : () => setIsListOpen(true)}
+          />
+        </View>
+      </View>
+      {isListOpen && (
+        <Sheet
+          tall
+          title={t('simulation.movements')}
+          label={routine.title}
+          onClose={() => setIsListOpen(false)}>
+          <MovementList
+            {...shown}
+            onChoose={index => {
+              playback.jumpTo(index);
+              setIsListOpen(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  lowStage: {flexDirection: 'row', paddingTop: space.sm},
+  panel: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: stageColours.card,
+  },
+  side: {borderTopRightRadius: 0, borderBottomLeftRadius: radius.sheet},
+  list: {top: space.md},
+  controls: {paddingHorizontal: space.xl, paddingTop: 10},
+  underList: {borderTopWidth: 1, borderTopColor: stageColours.hairline},
+  low: {paddingTop: 0, paddingHorizontal: space.lg},
+});

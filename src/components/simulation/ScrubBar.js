@@ -1,0 +1,68 @@
+import Slider from '@react-native-community/slider';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TOUCH_PX, space} from '../../constants/theme';
+import {formatClock} from '../../core/typedValues';
+import {useShownSec} from '../../hooks/useShownSec';
+import {useSize} from '../../hooks/useSize';
+import {AppText} from '../AppText';
+import {Timeline} from './Timeline';
+
+/** The slider takes the touches unseen; the timeline under it moves without React. */
+export const ScrubBar = ({routine, ride, playback}) => {
+  const {t} = useTranslation();
+  const [size, onLayout] = useSize();
+  const {sec, playing, mode} = playback;
+  const shownSec = useShownSec(sec, playing);
+  const [time, total] = [shownSec, ride.totalSec].map(formatClock);
+  const label = t('simulation.position');
+  const valueText = t('simulation.timeOfTotal', {time, total});
+  const clock = [styles.clock, {minWidth: total.length * 8}];
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" testID="time-gone" style={clock}>
+        {time}
+      </AppText>
+      <View style={styles.bar} onLayout={onLayout}>
+        {size && (
+          <Timeline
+            routine={routine}
+            ride={ride}
+            sec={sec}
+            widthPx={size.widthPx}
+            hidesAhead={mode === 'rehearse'}
+          />
+        )}
+        <Slider
+          // The native slider is no View, so it knows only the accessibility props.
+          accessibilityLabel={label}
+          accessibilityValue={{text: valueText}}
+          aria-valuemin={0}
+          aria-valuemax={ride.totalSec}
+          aria-valuenow={Math.floor(shownSec)}
+          aria-valuetext={valueText}
+          tapToSeek
+          maximumValue={ride.totalSec}
+          value={shownSec}
+          onSlidingStart={playback.startScrub}
+          onValueChange={playback.scrubTo}
+          onSlidingComplete={playback.endScrub}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          style={styles.slider}
+        />
+      </View>
+      <AppText variant="caption" tone="muted" testID="time-total" style={clock}>
+        {total}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  bar: {flex: 1, height: TOUCH_PX},
+  slider: {height: TOUCH_PX},
+  clock: {fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,16 @@
+export {
+  advanceClock,
+  isAtStepEnd,
+  nextStepSec,
+  previousStepSec,
+  resumeSec,
+  stepSpan,
+} from './clock';
+export {musicSectionAt, timelineMarks} from './timeline';
+export {
+  BADGE_PX,
+  TILE_PX,
+  arenaScene,
+  closeUpCamera,
+  closeUpScene,
+} from './scenes';

@@ -1,0 +1,3 @@
+// React Native reports no hardware keys outside a text field.
+export const hasKeyboard = () => false;
+export const onKey = () => () => {};
