@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {placePoint} from '../../../core/course/geometry';
+import {movingLayerStyle} from '../../../services/canvasHost';
 import {Shapes} from '../../arena/Shapes';
 import {Picture} from './Picture';
 import {WORLD_PX_PER_M} from './worldScale';
@@ -25,7 +26,8 @@ export const Pinned = ({
     };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, following]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, movingLayerStyle, following]}>
       <Picture camera={{x: 0, y: 0, pxPerM, widthPx, heightPx}}>
         <Shapes shapes={shapes} />
       </Picture>

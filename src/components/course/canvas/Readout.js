@@ -1,13 +1,21 @@
+import round from 'lodash/round';
+import throttle from 'lodash/throttle';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, Text, View} from 'react-native';
-import {useStore} from 'zustand';
-import {colours, radius, space, type} from '../../../constants/theme';
+import {StyleSheet, View} from 'react-native';
+import {colours, radius, space} from '../../../constants/theme';
+import {formatNumber} from '../../../i18n/formats';
+import {movingLayerStyle} from '../../../services/canvasHost';
+import {AppText} from '../../AppText';
+
+// Digits that change with every frame cannot be read.
+const REFRESH_MS = 100;
 
 const describe = ({obstacle, line}, t) =>
   obstacle
     ? t('course.pose', {
-        across: obstacle.x,
-        along: obstacle.y,
+        across: formatNumber(round(obstacle.x, 1)),
+        along: formatNumber(round(obstacle.y, 1)),
         angle: obstacle.rotationDeg,
       })
     : t('common.metres', {value: line.lengthM});
@@ -15,13 +23,22 @@ const describe = ({obstacle, line}, t) =>
 /** The figures of a drag in progress, at the top where no hand hides them. */
 export const Readout = ({preview}) => {
   const {t} = useTranslation();
-  const shown = useStore(preview);
+  const [shown, setShown] = useState(null);
+  useEffect(
+    () => preview.subscribe(throttle(state => setShown(state), REFRESH_MS)),
+    [preview],
+  );
+
   return (
     shown && (
-      <View style={styles.pill}>
-        <Text testID="course-readout" style={styles.text}>
+      <View style={[styles.pill, movingLayerStyle]}>
+        <AppText
+          variant="control"
+          tone="card"
+          testID="course-readout"
+          style={styles.text}>
           {describe(shown, t)}
-        </Text>
+        </AppText>
       </View>
     )
   );
@@ -38,5 +55,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.ink,
     pointerEvents: 'none',
   },
-  text: {...type.control, color: colours.card, fontVariant: ['tabular-nums']},
+  text: {fontVariant: ['tabular-nums']},
 });

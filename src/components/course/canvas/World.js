@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {movingLayerStyle} from '../../../services/canvasHost';
 import {BackdropLayer} from './BackdropLayer';
 import {HeldLine} from './HeldLine';
 import {HeldObstacle} from './HeldObstacle';
@@ -23,7 +24,8 @@ export const World = ({course, camera, tools, carried}) => {
   }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.world, seen]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.world, movingLayerStyle, seen]}>
       {zoomedIn && (
         <BackdropLayer
           course={course}
