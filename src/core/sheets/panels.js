@@ -1,0 +1,66 @@
+import times from 'lodash/times';
+import {riddenLine} from '../dressage';
+import {between, distance} from '../dressage/geometry';
+
+const MOST_STEPS = 5;
+const SAMPLE_M = 1;
+const LINE_CLEARANCE_M = 1.2;
+const HORSE_CLEARANCE_M = 4.5;
+// Lines that only cross or meet share less than this.
+const MOST_SHARED_M = 9;
+// A turn on the spot or a rein-back is shorter than an arrowhead.
+const SHORTEST_LINE_M = 4;
+
+export const isOnTheSpot = ({trail}) => trail.length < SHORTEST_LINE_M;
+
+const sampled = line =>
+  line.flatMap((point, index) => {
+    const next = line[index + 1] ?? point;
+    const count = Math.max(1, Math.round(distance(point, next) / SAMPLE_M));
+    return times(count, at => between(point, next, at / count));
+  });
+
+// A bend has a point every few degrees, which would weigh more than a straight.
+const evenlySpaced = line => {
+  const kept = [];
+  for (const point of sampled(line)) {
+    if (!kept.length || distance(kept.at(-1), point) >= SAMPLE_M * 0.75) {
+      kept.push(point);
+    }
+  }
+  return kept;
+};
+
+const metresNear = (step, others, withinM) =>
+  SAMPLE_M *
+  step.trail.filter(point =>
+    others.some(({trail}) => trail.some(at => distance(at, point) < withinM)),
+  ).length;
+
+const hasRoomFor = (panel, step) => {
+  const withHorses = panel.filter(({planned}) => planned.lateral);
+  return (
+    panel.length < MOST_STEPS + (isOnTheSpot(step) ? 1 : 0) &&
+    metresNear(step, panel, LINE_CLEARANCE_M) <= MOST_SHARED_M &&
+    (!step.planned.lateral ||
+      metresNear(step, withHorses, HORSE_CLEARANCE_M) <= MOST_SHARED_M)
+  );
+};
+
+/**
+ * Groups the steps into diagrams, in order, starting a new one before a line or a horse
+ * would be drawn over another. Each step gains its `line`, and a `trail` of points a metre apart.
+ */
+export const panelsOf = (ride, steps) => {
+  const panels = [];
+  for (const each of steps) {
+    const line = riddenLine(ride, each.index);
+    const step = {...each, line, trail: evenlySpaced(line)};
+    if (panels.length && hasRoomFor(panels.at(-1), step)) {
+      panels.at(-1).push(step);
+    } else {
+      panels.push([step]);
+    }
+  }
+  return panels;
+};
