@@ -1,0 +1,1 @@
+export {entryOf, writeDesignFiles} from './designFiles';

@@ -1,0 +1,40 @@
+import chunk from 'lodash/chunk';
+import {entryOf} from '../core/backup';
+import {Refusal, SETTINGS_ID} from '../core/library';
+import {store} from '../services/storage';
+import {loadItem} from './libraryStore';
+import {unsavedItems} from './saveQueue';
+
+const ITEMS_PER_TURN = 100;
+
+/**
+ * The newest version of each item, saved or not, passed through `keep`. A damaged one is
+ * counted and left out; any other failure rejects, or a file would lack sound items.
+ */
+export const readItems = async (ids, keep, onProgress) => {
+  const kept = [];
+  let [done, damaged] = [0, 0];
+  const read = id =>
+    loadItem(id).catch(error => {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      damaged += 1;
+    });
+  for (const some of chunk(ids, ITEMS_PER_TURN)) {
+    const items = await Promise.all(some.map(read));
+    kept.push(...items.filter(Boolean).map(keep));
+    done += some.length;
+    onProgress?.(done / ids.length);
+  }
+  return {kept, damaged};
+};
+
+/** The whole library as entries of a design file. */
+export const readLibrary = async onProgress => {
+  const ids = new Set(unsavedItems().map(({id}) => id));
+  (await store.list()).forEach(({id}) => ids.add(id));
+  ids.delete(SETTINGS_ID);
+  const {kept, damaged} = await readItems([...ids], entryOf, onProgress);
+  return {entries: kept, damaged};
+};
