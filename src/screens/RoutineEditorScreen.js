@@ -1,8 +1,11 @@
 import {Screen} from '../components/Screen';
-import {TopBar} from '../components/TopBar';
+import {DocumentGate} from '../components/editor';
+import {RoutineEditor} from '../components/routine';
 
-export const RoutineEditorScreen = () => (
-  <Screen>
-    <TopBar />
-  </Screen>
+export const RoutineEditorScreen = ({route: {params}}) => (
+  <DocumentGate kind="routine" id={params.id}>
+    <Screen wide openBottom>
+      <RoutineEditor request={params} />
+    </Screen>
+  </DocumentGate>
 );

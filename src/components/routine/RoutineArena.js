@@ -1,0 +1,85 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {fitArena} from '../../core/drawing';
+import {
+  PICKER_INSET_PX,
+  describeStep,
+  fitPicker,
+  lyingHeightPx,
+  routinePicture,
+} from '../../core/routines';
+import {useRoutine} from '../../hooks/useRoutine';
+import {useSize} from '../../hooks/useSize';
+import {formatArena} from '../../i18n/formats';
+import {Drawing} from '../arena';
+
+const HORSE_PX = 34;
+const LOOKS = {
+  plain: {marginPx: 26, insetPx: 0, tallestPx: 180},
+  picker: {marginPx: 39, insetPx: PICKER_INSET_PX, tallestPx: 204},
+};
+
+/**
+ * The arena with the step at `index`. Given `widthPx` it lies across that width;
+ * otherwise it fills its parent. `renderTargets(layout)` makes it a picker.
+ */
+export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
+  const {t} = useTranslation();
+  const {steps, ride} = useRoutine();
+  const {arena} = ride;
+  const [measured, onLayout] = useSize();
+  const isPicker = Boolean(renderTargets);
+  const {marginPx, insetPx, tallestPx} = LOOKS[isPicker ? 'picker' : 'plain'];
+  const lyingPx =
+    widthPx && Math.min(lyingHeightPx(arena, widthPx, marginPx), tallestPx);
+
+  const layout = useMemo(() => {
+    const size = widthPx ? {widthPx, heightPx: lyingPx} : measured;
+    if (!size) {
+      return null;
+    }
+    const seenFrom = size.heightPx > size.widthPx ? 'A' : 'side';
+    const box = {...size, arena, seenFrom};
+    return isPicker ? fitPicker(box) : fitArena({...box, horsePx: HORSE_PX});
+  }, [arena, isPicker, lyingPx, measured, widthPx]);
+
+  const shapes = useMemo(
+    () =>
+      layout &&
+      routinePicture({layout, steps, ride, index, ridesOn, isPicker}),
+    [layout, steps, ride, index, ridesOn, isPicker],
+  );
+
+  const words =
+    steps[index] && !ridesOn && describeStep(steps[index], ride.steps[index], t);
+  const label = t(words ? 'routine.arenaShowing' : 'routine.arenaPicture', {
+    arena: formatArena(arena),
+    movement: words?.titleOnRein,
+    where: words?.where,
+  });
+
+  return (
+    <View
+      style={widthPx ? {height: lyingPx} : styles.fill}
+      onLayout={widthPx ? undefined : onLayout}>
+      {layout && (
+        <>
+          <Drawing
+            shapes={shapes}
+            widthPx={layout.widthPx}
+            heightPx={layout.heightPx}
+            label={label}
+            style={[styles.drawing, {left: insetPx, top: insetPx}]}
+          />
+          {renderTargets?.(layout)}
+        </>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  drawing: {position: 'absolute'},
+});

@@ -1,0 +1,98 @@
+import {useEffect} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {space} from '../../constants/theme';
+import {RoutineContext, usePlannedRoutine} from '../../hooks/useRoutine';
+import {useSize} from '../../hooks/useSize';
+import {useStepActions} from '../../hooks/useStepActions';
+import {useStepEntry} from '../../hooks/useStepEntry';
+import {EditorBar, TitleInput} from '../editor';
+import {PlayBar} from './PlayBar';
+import {RoutineArena} from './RoutineArena';
+import {RoutineSummary} from './RoutineSummary';
+import {MovementLibrary} from './entry/MovementLibrary';
+import {PointPicker} from './entry/PointPicker';
+import {StepPanel} from './entry/StepPanel';
+import {StepList} from './list/StepList';
+
+const SIDE_BY_SIDE_FROM_PX = 700;
+const LIST_WIDTH_PX = 420;
+// Below this, as with the keyboard up, the arena gives its room to the list.
+const ARENA_FROM_PX = 520;
+const LARGE_TITLE_FROM_PX = 720;
+
+/** `request.stepIndex` is a step that another screen asks to have shown. */
+export const RoutineEditor = ({request}) => {
+  const routine = usePlannedRoutine();
+  const entry = useStepEntry(routine);
+  const actions = useStepActions(entry.actions);
+  const display = useWindowDimensions();
+  const [measured, onLayout] = useSize();
+  const {widthPx, heightPx} = measured ?? {
+    widthPx: display.width,
+    heightPx: display.height,
+  };
+
+  useEffect(() => {
+    if (request.stepIndex !== undefined) {
+      actions.select(request.stepIndex);
+    }
+  }, [request, actions]);
+
+  const {panel, step, index, selectedIndex} = entry;
+  const isWide = widthPx >= SIDE_BY_SIDE_FROM_PX;
+  const hasRoom = heightPx >= ARENA_FROM_PX;
+  const listWidthPx = isWide ? Math.min(LIST_WIDTH_PX, widthPx / 2) : widthPx;
+  const ridesOn = Boolean(panel) && !step?.to;
+  const shown = {
+    index: panel ? index - Number(ridesOn) : selectedIndex,
+    ridesOn,
+  };
+  const arenaProps = {...shown, widthPx: isWide ? null : widthPx};
+  const arena =
+    panel === 'step' ? (
+      <PointPicker
+        key={`${step.id} ${step.movementKey}`}
+        entry={entry}
+        arenaProps={arenaProps}
+      />
+    ) : (
+      <RoutineArena {...arenaProps} />
+    );
+
+  return (
+    <RoutineContext value={routine}>
+      <View style={styles.row} onLayout={onLayout}>
+        <View style={{width: listWidthPx}}>
+          <EditorBar />
+          {!panel && (
+            <>
+              <TitleInput compact={display.height < LARGE_TITLE_FROM_PX} />
+              <RoutineSummary />
+            </>
+          )}
+          {!isWide && hasRoom && panel !== 'step' && arena}
+          <View style={styles.fill}>
+            <StepList
+              selectedIndex={shown.index}
+              panel={panel}
+              isMarked={!ridesOn}
+              actions={actions}
+            />
+            {panel === 'library' && <MovementLibrary entry={entry} />}
+            {panel === 'step' && (
+              <StepPanel entry={entry}>{!isWide && arena}</StepPanel>
+            )}
+          </View>
+          {!panel && <PlayBar actions={actions} />}
+        </View>
+        {isWide && <View style={styles.beside}>{arena}</View>}
+      </View>
+    </RoutineContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row'},
+  fill: {flex: 1},
+  beside: {flex: 1, paddingVertical: space.lg},
+});

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../constants/theme';
+import {formatClock} from '../../core/typedValues';
+import {useChoices} from '../../hooks/useChoices';
+import {useDocument} from '../../hooks/useDocument';
+import {usePatchRoutine, useRoutine} from '../../hooks/useRoutine';
+import {Figures} from '../Figures';
+import {SegmentedControl} from '../SegmentedControl';
+
+export const RoutineSummary = () => {
+  const {t} = useTranslation();
+  const {ride} = useRoutine();
+  const targetSec = useDocument(item => item.freestyle && item.targetSec);
+  const patch = usePatchRoutine();
+  const choices = useChoices();
+  const total = {
+    label: t('routine.time'),
+    value: formatClock(ride.totalSec),
+    tone: targetSec && ride.totalSec > targetSec ? 'warning' : 'ink',
+    testID: 'routine-total',
+  };
+  const second = targetSec
+    ? {label: t('freestyle.target'), value: formatClock(targetSec)}
+    : {label: t('routine.movements'), value: ride.steps.length};
+
+  return (
+    <View style={styles.row}>
+      <Figures figures={[total, second]} style={styles.figures} />
+      <SegmentedControl
+        hideLabel
+        label={t('fields.arena')}
+        options={choices.arena}
+        value={ride.arena}
+        onChange={arena => patch({arena})}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  figures: {flex: 1, columnGap: space.lg},
+});

@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colours, radius, space} from '../../constants/theme';
+import {describeProblem, fixesFor} from '../../core/routines';
+import {usePatchRoutine, useRoutine} from '../../hooks/useRoutine';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+
+const Problem = ({problem}) => {
+  const {t} = useTranslation();
+  const routine = useRoutine();
+  const patch = usePatchRoutine();
+  const fixes = useMemo(
+    () => fixesFor(problem, routine, routine.ride),
+    [problem, routine],
+  );
+  const tone = problem.blocking ? 'danger' : 'warning';
+  const Icon = problem.blocking ? CircleAlert : Lightbulb;
+
+  return (
+    <View
+      testID={problem.blocking ? 'step-fault' : 'step-advice'}
+      style={[styles.box, {backgroundColor: colours[`${tone}Tint`]}]}>
+      <View style={styles.message}>
+        <Icon size={18} color={colours[tone]} aria-hidden />
+        <AppText variant="caption" tone={tone} style={styles.text}>
+          {describeProblem(problem, t)}
+        </AppText>
+      </View>
+      {fixes.map(fix => (
+        <Button
+          key={fix.key}
+          compact
+          variant="secondary"
+          label={t(`fixes.${fix.key}`, fix.values)}
+          onPress={() => patch(fix.patch)}
+          style={styles.fix}
+        />
+      ))}
+    </View>
+  );
+};
+
+/** A step's faults and advice, each with its one-tap fixes. */
+export const StepProblems = ({problems, style}) => (
+  <View style={[styles.list, style]}>
+    {problems.map(problem => (
+      <Problem key={problem.code} problem={problem} />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  list: {gap: space.xs},
+  box: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    padding: space.sm,
+    borderRadius: radius.field,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    gap: space.sm,
+  },
+  text: {flex: 1},
+  fix: {maxWidth: '100%', paddingHorizontal: space.md},
+});

@@ -1,0 +1,108 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {CHANGES, POSITIONS, SIDES} from '../../../constants/enumerations';
+import {LIMITS} from '../../../constants/limits';
+import {colours, space} from '../../../constants/theme';
+import {fieldOf, movementOf} from '../../../core/dressage';
+import {describeStep, withGait} from '../../../core/routines';
+import {formatClock} from '../../../core/typedValues';
+import {useLatest} from '../../../hooks/useLatest';
+import {AppText} from '../../AppText';
+import {ChipGroup} from '../../ChipGroup';
+import {NumberField} from '../../NumberField';
+import {Sheet} from '../../Sheet';
+import {TextField} from '../../TextField';
+import {TimeField} from '../../TimeField';
+import {Stepper} from './Stepper';
+
+/** The fields that few steps need, and all that is typed. */
+export const MoreOptionsSheet = ({step, planned, onChange, onClose}) => {
+  const {t} = useTranslation();
+  const {fields, ends} = movementOf(step.movementKey);
+  const {title, gait} = describeStep(step, planned, t);
+  const latest = useLatest(step);
+  const set = name => value => onChange({...latest.current, [name]: value});
+  const isCustom = step.movementKey === 'custom';
+
+  const chips = (name, values, labelOf, none, onChoose = set(name)) =>
+    name in fields && (
+      <ChipGroup
+        label={t(`routine.${name}`)}
+        options={[
+          {value: null, label: t(none)},
+          ...values.map(value => ({value, label: labelOf(value)})),
+        ]}
+        value={step[name] ?? null}
+        onChange={onChoose}
+      />
+    );
+  const metres = name =>
+    name in fields && (
+      <NumberField
+        label={t(`routine.${name}`)}
+        unit="m"
+        range={LIMITS[name]}
+        optional={fields[name] === null}
+        value={fieldOf(step, name)}
+        onChange={set(name)}
+      />
+    );
+
+  return (
+    <Sheet
+      label={t('routine.moreOptions')}
+      dotColour={colours.gait[gait]}
+      title={isCustom ? t('movements.custom') : title}
+      onClose={onClose}>
+      <TextField
+        label={t(isCustom ? 'routine.name' : 'routine.note')}
+        placeholder={t(isCustom ? 'routine.nameHint' : 'routine.noteHint')}
+        maxLength={LIMITS.noteChars}
+        value={step.note ?? ''}
+        onChangeText={set('note')}
+      />
+      {chips(
+        'position',
+        POSITIONS.filter(key => movementOf(key).paces[gait]),
+        key => t(`movements.${key}`),
+        'routine.noPosition',
+        position => onChange(withGait({...step, position}, gait)),
+      )}
+      {gait === 'canter' &&
+        chips('lead', SIDES, side => t(`step.lead.${side}`), 'routine.anyLead')}
+      {gait === 'canter' &&
+        chips('change', CHANGES, key => t(`step.change.${key}`), 'routine.noChange')}
+      {metres('circleDiameterM')}
+      {metres('depthM')}
+      {ends !== 'spot' && (
+        <View style={styles.line}>
+          <AppText variant="label" style={styles.name}>
+            {t('routine.repeats')}
+          </AppText>
+          <Stepper
+            label={t('routine.repeats')}
+            range={LIMITS.repeats}
+            value={step.repeats}
+            onChange={set('repeats')}
+          />
+        </View>
+      )}
+      <TimeField
+        optional
+        minSec={1}
+        label={t('routine.ownTime')}
+        hint={t('routine.ownTimeHint')}
+        placeholder={
+          planned && !step.customSec ? formatClock(planned.seconds) : undefined
+        }
+        value={step.customSec}
+        onChange={set('customSec')}
+      />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  name: {flex: 1},
+});

@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../../constants/theme';
+import {
+  POINT_KINDS,
+  kindOfPoint,
+  offeredPoints,
+  placeOf,
+  slotsOf,
+  withPoint,
+} from '../../../core/routines';
+import {useRoutine} from '../../../hooks/useRoutine';
+import {Notice} from '../../Notice';
+import {SegmentedControl} from '../../SegmentedControl';
+import {RoutineArena} from '../RoutineArena';
+import {PointSlots} from './PointSlots';
+import {PointTargets} from './PointTargets';
+
+/** The arena as a keyboard: one slot of the step, and one kind of point, at a time. */
+export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
+  const {t} = useTranslation();
+  const {ride} = useRoutine();
+  const place = placeOf(ride, index);
+  const slots = slotsOf(step);
+  const lastSlot = slots[slots.length - 1];
+
+  // It opens on the kind of the present point, or the first with any to offer.
+  const opening = (slot, shown = step) => ({
+    slot,
+    kind:
+      kindOfPoint(shown[slot], place.arena) ??
+      POINT_KINDS.find(kind => offeredPoints(shown, slot, kind, place).length) ??
+      POINT_KINDS[0],
+  });
+  const [{slot, kind}, setPicking] = useState(() => opening(lastSlot));
+  const points = offeredPoints(step, slot, kind, place);
+
+  const pick = name => {
+    const changed = withPoint(step, slot, name, place);
+    actions.change(changed);
+    if (slot !== lastSlot && (slot === 'from' || !changed.to)) {
+      setPicking(opening(lastSlot, changed));
+    }
+  };
+
+  return (
+    <View style={!arenaProps.widthPx && styles.fill}>
+      {points.length === 0 && (
+        <Notice message={t('routine.noPoints')} style={styles.notice} />
+      )}
+      <PointSlots
+        step={step}
+        slots={slots}
+        active={slot}
+        onChoose={chosen => setPicking(opening(chosen))}
+        onClearVia={() => {
+          actions.change({...step, via: null});
+          setPicking(opening(lastSlot));
+        }}
+      />
+      <RoutineArena
+        {...arenaProps}
+        renderTargets={layout => (
+          <PointTargets
+            layout={layout}
+            kind={kind}
+            points={points}
+            step={step}
+            slot={slot}
+            onPick={pick}
+          />
+        )}
+      />
+      <SegmentedControl
+        hideLabel
+        label={t('routine.pointKind')}
+        options={POINT_KINDS.map(value => ({
+          value,
+          label: t(`routine.pointKinds.${value}`),
+        }))}
+        value={kind}
+        onChange={value => setPicking({slot, kind: value})}
+        style={styles.kinds}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  notice: {marginHorizontal: space.lg, marginTop: space.sm},
+  kinds: {paddingHorizontal: space.lg},
+});

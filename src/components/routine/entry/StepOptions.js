@@ -1,0 +1,122 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LIMITS} from '../../../constants/limits';
+import {space} from '../../../constants/theme';
+import {fieldOf, variantOf} from '../../../core/dressage';
+import {gaitOf} from '../../../core/dressage/movements';
+import {
+  countRange,
+  countedBy,
+  isTwoSided,
+  offeredSides,
+  offeredSizes,
+  pacesOf,
+  withGait,
+} from '../../../core/routines';
+import {AppText} from '../../AppText';
+import {SegmentedControl} from '../../SegmentedControl';
+import {Stepper} from './Stepper';
+
+const SIZE_FIELDS = ['circleDiameterM', 'depthM'];
+
+const Named = ({label, children}) => (
+  <View style={styles.line}>
+    <AppText variant="label" style={styles.name}>
+      {label}
+    </AppText>
+    {children}
+  </View>
+);
+
+/** The usual fields of this movement, none of which needs typing. */
+export const StepOptions = ({step, planned, place, onChange}) => {
+  const {t} = useTranslation();
+  const paces = pacesOf(step);
+  const gait = gaitOf(step);
+  const set = name => value => onChange({...step, [name]: value});
+
+  // A choice of one is no choice, and is left out.
+  const choice = (label, values, labelOf, value, onChoose, style) =>
+    values.length > 1 && (
+      <SegmentedControl
+        hideLabel
+        label={label}
+        options={values.map(each => ({value: each, label: labelOf(each)}))}
+        value={value}
+        onChange={onChoose}
+        style={style}
+      />
+    );
+  const namedChoice = (label, values, ...rest) =>
+    values.length > 1 && (
+      <Named key={label} label={label}>
+        {choice(label, values, ...rest, styles.control)}
+      </Named>
+    );
+  const counter = (name, label, range) =>
+    fieldOf(step, name) !== null && (
+      <Named label={label}>
+        <Stepper
+          label={label}
+          range={range}
+          value={fieldOf(step, name)}
+          onChange={set(name)}
+        />
+      </Named>
+    );
+
+  return (
+    <>
+      {namedChoice(
+        t(isTwoSided(step.movementKey) ? 'routine.firstSide' : 'routine.side'),
+        offeredSides(step, place),
+        side => t(`routine.sides.${side}`),
+        planned?.side,
+        set('side'),
+      )}
+      {choice(
+        t('routine.gait'),
+        Object.keys(paces),
+        each => t(`gaits.${each}`),
+        gait,
+        each => onChange(withGait(step, each)),
+      )}
+      {choice(
+        t('routine.variant'),
+        paces[gait] ?? [],
+        variant => t(`routine.variants.${variant}`),
+        variantOf(step),
+        set('variant'),
+      )}
+      {SIZE_FIELDS.map(name =>
+        namedChoice(
+          t(`routine.${name}`),
+          offeredSizes(step, name, place),
+          value =>
+            value ? t('common.metres', {value}) : t('routine.onTheSpot'),
+          fieldOf(step, name),
+          set(name),
+        ),
+      )}
+      {counter(
+        'count',
+        t(`routine.counts.${countedBy(step.movementKey)}`),
+        countRange(step.movementKey),
+      )}
+      {counter('everyStrides', t('routine.everyStrides'), LIMITS.everyStrides)}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  name: {flexGrow: 1, paddingLeft: space.xs},
+  control: {minWidth: '62%', maxWidth: '100%'},
+});

@@ -1,0 +1,114 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colours, space} from '../../../constants/theme';
+import {describeStep, placeOf} from '../../../core/routines';
+import {useRoutine} from '../../../hooks/useRoutine';
+import {ActionBar} from '../../ActionBar';
+import {AppText} from '../../AppText';
+import {Button} from '../../Button';
+import {IconButton} from '../../IconButton';
+import {Tappable} from '../../Tappable';
+import {StepProblems} from '../StepProblems';
+import {MoreOptionsSheet} from './MoreOptionsSheet';
+import {Panel} from './Panel';
+import {StepOptions} from './StepOptions';
+
+/**
+ * One step's fields. The picker (`children`) and the buttons stand at the foot,
+ * under the thumb, and so stay still when a field appears above them.
+ */
+export const StepPanel = ({entry: {step, index, actions}, children}) => {
+  const {t} = useTranslation();
+  const {ride} = useRoutine();
+  const [showsMore, setShowsMore] = useState(false);
+  const planned = step.to ? ride.steps[index] : null;
+  const words = describeStep(step, planned, t);
+  const problems = planned
+    ? ride.problems.filter(({stepIndex}) => stepIndex === index)
+    : [];
+  const number = t('routine.movementNumber', {number: index + 1});
+  const facts = planned
+    ? [t('common.seconds', {value: planned.seconds}), words.rein]
+    : [];
+  const fieldProps = {
+    step,
+    planned,
+    place: placeOf(ride, index),
+    onChange: changed => actions.change(changed),
+  };
+
+  return (
+    <Panel label={number} onBack={actions.close}>
+      <View style={styles.header}>
+        <Tappable
+          label={t('routine.changeMovement', {movement: words.titleOnRein})}
+          onPress={() => actions.showLibrary(true)}
+          style={styles.heading}>
+          <AppText variant="label" numberOfLines={1}>
+            {[number, ...facts].filter(Boolean).join(' · ')}
+          </AppText>
+          <View style={styles.title}>
+            <AppText variant="heading" numberOfLines={2} style={styles.shrinks}>
+              {words.title}
+            </AppText>
+            <ChevronDown size={20} color={colours.muted} aria-hidden />
+          </View>
+        </Tappable>
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t('routine.moreOptions')}
+          onPress={() => setShowsMore(true)}
+        />
+      </View>
+      <ScrollView style={styles.scroll} contentContainerStyle={styles.options}>
+        {problems.length > 0 && <StepProblems problems={problems} />}
+        {step.movementKey === 'custom' && (
+          <Button
+            compact
+            variant="tinted"
+            label={t('routine.nameIt')}
+            onPress={() => setShowsMore(true)}
+          />
+        )}
+        <StepOptions {...fieldProps} />
+      </ScrollView>
+      {children}
+      <ActionBar>
+        <Button
+          variant="secondary"
+          label={t(step.to ? 'common.done' : 'common.cancel')}
+          onPress={actions.close}
+        />
+        <Button
+          icon={Plus}
+          label={t('routine.next')}
+          disabled={!step.to}
+          onPress={() => actions.addAt(index + 1)}
+        />
+      </ActionBar>
+      {showsMore && (
+        <MoreOptionsSheet {...fieldProps} onClose={() => setShowsMore(false)} />
+      )}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.xl,
+    paddingRight: space.lg,
+    paddingBottom: space.sm,
+  },
+  heading: {flex: 1},
+  title: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  shrinks: {flexShrink: 1},
+  scroll: {flexGrow: 0},
+  options: {gap: 6, paddingHorizontal: space.lg},
+});

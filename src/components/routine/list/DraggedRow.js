@@ -1,0 +1,38 @@
+import {Animated, StyleSheet, View} from 'react-native';
+import {colours, shadows, space} from '../../../constants/theme';
+import {useRoutine} from '../../../hooks/useRoutine';
+import {StepCard} from './StepCard';
+
+/** The copy under the finger, and the line where it will land. */
+export const DraggedRow = ({index, drag}) => {
+  const {steps, ride} = useRoutine();
+  const at = translateY => [styles.floating, {transform: [{translateY}]}];
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Animated.View style={[at(drag.lineY), styles.line]} />
+      <Animated.View style={at(drag.ghostY)}>
+        <StepCard
+          selected
+          step={steps[index]}
+          index={index}
+          planned={ride.steps[index]}
+          style={styles.card}
+        />
+      </Animated.View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
+  floating: {position: 'absolute', left: space.lg, right: space.lg},
+  line: {
+    top: -5,
+    left: space.xs,
+    right: space.xs,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colours.accent,
+  },
+  card: {opacity: 0.94, boxShadow: shadows.glow},
+});

@@ -1,0 +1,45 @@
+import Equal from 'lucide-react-native/icons/equal';
+import {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {TOUCH_PX, colours} from '../../../constants/theme';
+import {useLatest} from '../../../hooks/useLatest';
+
+// Hidden from screen readers, whose users have "Move up" and "Move down".
+export const RowHandle = memo(({index, drag}) => {
+  const latestIndex = useLatest(index);
+  const config = useMemo(() => {
+    let downY = 0;
+    return {
+      runOnJS: true,
+      minDistance: 1,
+      onBegin: ({absoluteY}) => {
+        downY = absoluteY;
+      },
+      onActivate: () => drag.start(latestIndex.current),
+      onUpdate: ({absoluteY}) => drag.move(absoluteY - downY),
+      onDeactivate: ({canceled}) => drag.end(canceled),
+    };
+  }, [drag, latestIndex]);
+
+  return (
+    <GestureDetector gesture={usePanGesture(config)}>
+      <View
+        aria-hidden
+        collapsable={false}
+        testID="drag-handle"
+        style={styles.handle}>
+        <Equal size={22} color={colours.muted} />
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  handle: {
+    width: TOUCH_PX,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
