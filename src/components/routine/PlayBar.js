@@ -23,9 +23,12 @@ export const PlayBar = ({actions}) => {
         <Notice
           role="status"
           tone="danger"
-          message={t(lacksLetters ? 'routine.noPlayLetters' : 'routine.noPlay', {
-            count: blocking.length,
-          })}
+          message={t(
+            lacksLetters ? 'routine.noPlayLetters' : 'routine.noPlay',
+            {
+              count: blocking.length,
+            },
+          )}
           action={{
             label: t('routine.showProblem'),
             onPress: () => actions.select(blocking[0].stepIndex),

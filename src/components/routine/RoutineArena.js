@@ -46,13 +46,14 @@ export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
 
   const shapes = useMemo(
     () =>
-      layout &&
-      routinePicture({layout, steps, ride, index, ridesOn, isPicker}),
+      layout && routinePicture({layout, steps, ride, index, ridesOn, isPicker}),
     [layout, steps, ride, index, ridesOn, isPicker],
   );
 
   const words =
-    steps[index] && !ridesOn && describeStep(steps[index], ride.steps[index], t);
+    steps[index] &&
+    !ridesOn &&
+    describeStep(steps[index], ride.steps[index], t);
   const label = t(words ? 'routine.arenaShowing' : 'routine.arenaPicture', {
     arena: formatArena(arena),
     movement: words?.titleOnRein,

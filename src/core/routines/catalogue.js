@@ -34,7 +34,8 @@ export function movementSections({query, group, recentKeys}, t) {
   ).map(each => ({
     group: each,
     movements: MOVEMENTS.filter(
-      movement => groupOf(movement) === each && (!isSearch || isFound(movement)),
+      movement =>
+        groupOf(movement) === each && (!isSearch || isFound(movement)),
     ),
   }));
   const recent = {group: 'recent', movements: recentKeys.map(movementOf)};

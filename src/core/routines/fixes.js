@@ -15,7 +15,14 @@ import {distance} from '../dressage/geometry';
 import {gaitOf} from '../dressage/movements';
 import {flows, isOnTrack, linkBetween, stepsThrough, trackStops} from './links';
 import {endOf, spliceSteps, travels, withGait, withMovement} from './nextStep';
-import {LINE_ADVICE, checkAt, isBlocked, placeOf, sizeThatFits, withPoint} from './offers';
+import {
+  LINE_ADVICE,
+  checkAt,
+  isBlocked,
+  placeOf,
+  sizeThatFits,
+  withPoint,
+} from './offers';
 
 const standing = (steps, index, ride) => ({
   steps,
@@ -137,9 +144,7 @@ const FIXES = {
   'about-turn': at => [otherWayRound(at) || endingElsewhere(at)],
   'too-steep': at => [endingElsewhere(at)],
   'lateral-too-short': at => [endingElsewhere(at)],
-  'lateral-lengthened': at => [
-    changing(at, 'collect', {variant: 'collected'}),
-  ],
+  'lateral-lengthened': at => [changing(at, 'collect', {variant: 'collected'})],
   'lead-change'(at, {to}) {
     const {steps, index, step, ride} = at;
     const previous = steps[index - 1];

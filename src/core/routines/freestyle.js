@@ -48,7 +48,11 @@ export function freestyleWarnings(routine, totalSec) {
   return warnings;
 }
 
-export function describeWarning({code, overSec: seconds, first, second}, routine, t) {
+export function describeWarning(
+  {code, overSec: seconds, first, second},
+  routine,
+  t,
+) {
   const {musicSections, targetSec} = routine;
   return code === 'overlap'
     ? t('freestyle.overlap', {

@@ -1,12 +1,51 @@
 export {MOVEMENT_GROUPS, movementSections, recentMovements} from './catalogue';
 export {fixesFor} from './fixes';
-export {describeWarning, freestyleWarnings, gaitSpans, musicLanes, sectionName, nextSectionTimes} from './freestyle';
+export {
+  describeWarning,
+  freestyleWarnings,
+  gaitSpans,
+  musicLanes,
+  sectionName,
+  nextSectionTimes,
+} from './freestyle';
 export {longSideRange, longSideSec, percentForLongSide} from './horsePace';
 export {lateralMetres} from './lateralMetres';
 export {mirrorStep, otherSide, repeatMirrored} from './mirror';
-export {everydayVariant, pacesOf, spliceSteps, stepAfter, travels, withGait, withMovement} from './nextStep';
-export {countRange, fitted, isSamePoint, offeredPoints, offeredSides, offeredSizes, placeOf, slotsOf, withPoint} from './offers';
+export {
+  everydayVariant,
+  pacesOf,
+  spliceSteps,
+  stepAfter,
+  travels,
+  withGait,
+  withMovement,
+} from './nextStep';
+export {
+  countRange,
+  fitted,
+  isSamePoint,
+  offeredPoints,
+  offeredSides,
+  offeredSizes,
+  placeOf,
+  slotsOf,
+  withPoint,
+} from './offers';
 export {positionPicture, routinePicture} from './pictures';
 export {describeProblem} from './problemWording';
-export {countedBy, describeStep, isTwoSided, movementName, paceName, pointName} from './stepWording';
-export {PICKER_INSET_PX, POINT_KINDS, fitPicker, kindOfPoint, lyingHeightPx, targetCentres} from './targets';
+export {
+  countedBy,
+  describeStep,
+  isTwoSided,
+  movementName,
+  paceName,
+  pointName,
+} from './stepWording';
+export {
+  PICKER_INSET_PX,
+  POINT_KINDS,
+  fitPicker,
+  kindOfPoint,
+  lyingHeightPx,
+  targetCentres,
+} from './targets';

@@ -138,8 +138,7 @@ function offerOf(step, slot, name, place) {
   }
   const {problems} = checkAt(moved, place);
   const aboutTheLine = ({code}) =>
-    LINE_ADVICE.includes(code) ||
-    (code === 'gap' && slot === 'from');
+    LINE_ADVICE.includes(code) || (code === 'gap' && slot === 'from');
   return problems.some(({blocking}) => blocking)
     ? null
     : {advised: !problems.some(aboutTheLine)};
@@ -169,7 +168,9 @@ export function offeredSizes(step, field, place) {
 /** One loop is no serpentine, one half-pass no zig-zag and one change no series. */
 export const countRange = movementKey => ({
   ...LIMITS.count,
-  ...(['serpentine', 'zig-zag', 'tempi-changes'].includes(movementKey) && {min: 2}),
+  ...(['serpentine', 'zig-zag', 'tempi-changes'].includes(movementKey) && {
+    min: 2,
+  }),
 });
 
 /** Both sides where the line leaves the choice to the rider, else none. */

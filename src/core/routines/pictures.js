@@ -38,11 +38,20 @@ function horsesOn(ride, index, atEnd) {
  * The arena with one step between its fainter neighbours. With `ridesOn` the
  * horse has ridden that step and waits for the next. No index gives an overview.
  */
-export function routinePicture({layout, steps, ride, index, ridesOn, isPicker}) {
+export function routinePicture({
+  layout,
+  steps,
+  ride,
+  index,
+  ridesOn,
+  isPicker,
+}) {
   if (index === null) {
     const lines = steps
       .slice(0, OVERVIEW_STEPS)
-      .flatMap((step, each) => lineOf(ride, each, {widthPx: 1.5, opacity: 0.7}));
+      .flatMap((step, each) =>
+        lineOf(ride, each, {widthPx: 1.5, opacity: 0.7}),
+      );
     return arenaDiagram({layout, palette, lines});
   }
   const names = steps[index] ? pointNamesOf(steps[index]) : [];

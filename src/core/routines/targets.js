@@ -68,5 +68,7 @@ export function targetCentres(layout, kind) {
 /** The height of an arena that lies across a box this wide, with `marginPx` all round. */
 export function lyingHeightPx(arena, widthPx, marginPx) {
   const {widthM, lengthM} = arenaSize(arena);
-  return Math.ceil(((widthPx - 2 * marginPx) * widthM) / lengthM) + 2 * marginPx;
+  return (
+    Math.ceil(((widthPx - 2 * marginPx) * widthM) / lengthM) + 2 * marginPx
+  );
 }

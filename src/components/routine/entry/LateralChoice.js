@@ -12,7 +12,11 @@ const PICTURE_PX = 64;
 const pictureOf = memoize(key => positionPicture(key, PICTURE_PX));
 
 /** A lateral movement with the horse's position, and the way to its guide. */
-export const LateralChoice = ({movement: {key, nameKey}, onChoose, onGuide}) => {
+export const LateralChoice = ({
+  movement: {key, nameKey},
+  onChoose,
+  onGuide,
+}) => {
   const {t} = useTranslation();
   return (
     <ListRow

@@ -71,7 +71,12 @@ export const MoreOptionsSheet = ({step, planned, onChange, onClose}) => {
       {gait === 'canter' &&
         chips('lead', SIDES, side => t(`step.lead.${side}`), 'routine.anyLead')}
       {gait === 'canter' &&
-        chips('change', CHANGES, key => t(`step.change.${key}`), 'routine.noChange')}
+        chips(
+          'change',
+          CHANGES,
+          key => t(`step.change.${key}`),
+          'routine.noChange',
+        )}
       {metres('circleDiameterM')}
       {metres('depthM')}
       {ends !== 'spot' && (

@@ -18,7 +18,9 @@ import {SearchField} from '../../SearchField';
 import {MovementSection} from './MovementSection';
 import {Panel} from './Panel';
 
-export const MovementLibrary = ({entry: {step, index, chosenKeys, actions}}) => {
+export const MovementLibrary = ({
+  entry: {step, index, chosenKeys, actions},
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {steps, ride} = useRoutine();

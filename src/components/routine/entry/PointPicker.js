@@ -30,7 +30,9 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
     slot,
     kind:
       kindOfPoint(shown[slot], place.arena) ??
-      POINT_KINDS.find(kind => offeredPoints(shown, slot, kind, place).length) ??
+      POINT_KINDS.find(
+        kind => offeredPoints(shown, slot, kind, place).length,
+      ) ??
       POINT_KINDS[0],
   });
   const [{slot, kind}, setPicking] = useState(() => opening(lastSlot));

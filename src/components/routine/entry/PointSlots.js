@@ -14,7 +14,8 @@ export const PointSlots = ({step, slots, active, onChoose, onClearVia}) => {
     const isActive = slot === active;
     const name = step[slot];
     const label = t(`routine.slots.${slots.length > 1 ? slot : 'at'}`);
-    const unset = isActive || slot === 'to' ? 'routine.tapArena' : 'routine.noVia';
+    const unset =
+      isActive || slot === 'to' ? 'routine.tapArena' : 'routine.noVia';
     const value = name ? pointName(name, t) : t(unset);
     return (
       <Tappable

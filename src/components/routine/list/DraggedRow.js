@@ -24,7 +24,13 @@ export const DraggedRow = ({index, drag}) => {
 };
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
+  layer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   floating: {position: 'absolute', left: space.lg, right: space.lg},
   line: {
     top: -5,

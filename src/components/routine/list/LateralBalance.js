@@ -22,7 +22,11 @@ export const LateralBalance = () => {
     <Card style={styles.card}>
       <View style={styles.line}>
         <AppText variant="label">{t('routine.sides.left')}</AppText>
-        <AppText variant="strong" role="heading" aria-level={2} style={styles.name}>
+        <AppText
+          variant="strong"
+          role="heading"
+          aria-level={2}
+          style={styles.name}>
           {t('focuses.lateral')}
         </AppText>
         <AppText variant="label">{t('routine.sides.right')}</AppText>

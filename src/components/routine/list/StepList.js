@@ -19,7 +19,11 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
   const {t} = useTranslation();
   const {steps, ride} = useRoutine();
   const listRef = useRef(null);
-  const {layout, reveal, listProps} = useRowLayout(listRef, steps, USUAL_ROW_PX);
+  const {layout, reveal, listProps} = useRowLayout(
+    listRef,
+    steps,
+    USUAL_ROW_PX,
+  );
   const {drag, dragged} = useRowDrag({listRef, layout, onMove: actions.move});
   const problems = useMemo(() => groupBy(ride.problems, 'stepIndex'), [ride]);
   const isCovered = panel === 'library';

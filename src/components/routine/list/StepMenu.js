@@ -29,7 +29,11 @@ export const StepMenu = ({index, actions, onClose}) => {
     };
   const isLast = index === steps.length - 1;
   const choices = [
-    [BetweenHorizontalStart, 'routine.insertBefore', run(actions.insertAt, index)],
+    [
+      BetweenHorizontalStart,
+      'routine.insertBefore',
+      run(actions.insertAt, index),
+    ],
     [CornerDownRight, 'routine.insertAfter', run(actions.insertAt, index + 1)],
     [Copy, 'common.duplicate', run(actions.duplicate, index)],
     [

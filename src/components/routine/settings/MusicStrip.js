@@ -65,7 +65,9 @@ export const MusicStrip = () => {
             />
           ))}
         </View>
-        {targetSec && <View style={[styles.target, {left: share(targetSec)}]} />}
+        {targetSec && (
+          <View style={[styles.target, {left: share(targetSec)}]} />
+        )}
       </View>
       <View style={styles.legend}>
         {uniq(spans.map(({gait}) => gait)).map(gait => (

@@ -27,7 +27,9 @@ export const PaceSheet = ({onClose}) => {
   const {arena, totalSec} = useRoutine().ride;
   const patch = usePatchRoutine();
   const setPercent = (gait, percent) =>
-    patch(routine => ({pacePercent: {...routine.pacePercent, [gait]: percent}}));
+    patch(routine => ({
+      pacePercent: {...routine.pacePercent, [gait]: percent},
+    }));
 
   return (
     <Sheet
