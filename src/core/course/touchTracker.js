@@ -6,6 +6,8 @@ import {gripAt} from './grips';
 
 // A cold finger slides this far while it means to tap.
 const TAP_SLOP_PX = 8;
+// More with the line tool, where a slip taken for a stroke would begin another line.
+const PEN_SLOP_PX = 16;
 
 const centreOf = spots => ({x: meanBy(spots, 'x'), y: meanBy(spots, 'y')});
 
@@ -53,7 +55,8 @@ export const createTouchTracker = (getScene, on) => {
     if (
       press &&
       !press.preview &&
-      distance(press.touch, known[0]) < TAP_SLOP_PX
+      distance(press.touch, known[0]) <
+        (press.grip.type === 'pen' ? PEN_SLOP_PX : TAP_SLOP_PX)
     ) {
       return;
     }

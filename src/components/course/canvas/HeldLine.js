@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useStore} from 'zustand';
 import {croppedTo, projectionOf} from '../../../core/course/camera';
 import {curveThrough} from '../../../core/course/curve';
-import {lineShapes, pointShapes} from '../../../core/course/drawing/lines';
+import {heldLineShapes} from '../../../core/course/drawing/lines';
 import {Shapes} from '../../arena/Shapes';
 import {Picture} from './Picture';
 
@@ -15,15 +15,9 @@ export const HeldLine = memo(({line: saved, course, camera, preview}) => {
     ...line.points,
     ...curveThrough(line.points, course).flat(),
   ]);
-  const projection = projectionOf(frame);
   return (
     <Picture camera={frame}>
-      <Shapes
-        shapes={[
-          ...lineShapes(line, course, projection),
-          ...pointShapes(line, projection),
-        ]}
-      />
+      <Shapes shapes={heldLineShapes(line, course, projectionOf(frame))} />
     </Picture>
   );
 });

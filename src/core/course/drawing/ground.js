@@ -73,11 +73,14 @@ const metreMarks = (course, projection, sight) => {
   const {pxPerM} = projection;
   const stepM = [1, 5, 10, 20].find(m => m * pxPerM >= LEAST_MARK_GAP_PX) ?? 50;
   const offsetM = MARK_OFFSET_PX / pxPerM;
-  const sideX = Math.max(-offsetM, sight.minX + offsetM);
+  // Outside the wall if there is room; else inside, never on it.
+  const inFromWallM = hiddenM =>
+    hiddenM <= -2 * offsetM ? -offsetM : Math.max(0, hiddenM) + offsetM;
+  const sideX = inFromWallM(sight.minX);
   const endY =
     course.entry === 'C'
-      ? Math.max(-offsetM, sight.minY + offsetM)
-      : Math.min(course.arenaLengthM + offsetM, sight.maxY - offsetM);
+      ? inFromWallM(sight.minY)
+      : course.arenaLengthM - inFromWallM(course.arenaLengthM - sight.maxY);
   const mark = (metres, point) =>
     centredText(
       String(metres),

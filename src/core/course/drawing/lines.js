@@ -119,23 +119,21 @@ export const lineShapes = (line, course, projection, caption) => {
   ];
 };
 
-/** The dots by which a selected line's points are moved. */
-export const pointShapes = (line, projection) => [
-  {
+/** The selected line, with the rings by which its points are moved lying under its arrows. */
+export const heldLineShapes = (line, course, projection) => {
+  const shapes = lineShapes(line, course, projection);
+  const radiusPx = line.points.length > 30 ? 3.5 : 5.5;
+  const rings = {
     type: 'path',
     d: line.points
-      .map(point =>
-        dotPath(
-          project(projection, point),
-          line.points.length > 30 ? 3.5 : 5.5,
-        ),
-      )
+      .map(point => dotPath(project(projection, point), radiusPx))
       .join(''),
     fill: plan.paper,
     stroke: line.colour,
-    strokeWidth: 2,
-  },
-];
+    strokeWidth: 1.5,
+  };
+  return [...shapes.slice(0, -1), rings, shapes.at(-1)];
+};
 
 /** Part of a stroke as it is being drawn, with an arrow if the finger is at its end. */
 export const strokeShapes = (points, colour, isTip, projection) => {

@@ -4,7 +4,7 @@ import {linePath, tenths} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
 import {kindOf} from '../catalogue';
 import {placePoint} from '../geometry';
-import {labelSpots} from '../labels';
+import {placeLabels} from '../labels';
 import {PART_DRAWINGS} from './parts';
 import {dotPath, labelShapes} from './marks';
 
@@ -119,11 +119,9 @@ export const obstacleShapes = (
 
 export const obstacleLabelShapes = (obstacles, arena, projection) =>
   labelShapes(
-    obstacles.flatMap(obstacle =>
-      labelSpots(obstacle, arena, projection.pxPerM).map(spot => ({
-        text: spot.text,
-        ...project(projection, placePoint(spot, obstacle)),
-      })),
-    ),
+    placeLabels(obstacles, arena, projection.pxPerM).map(label => ({
+      text: label.text,
+      ...project(projection, label),
+    })),
     projection.pxPerM,
   );
