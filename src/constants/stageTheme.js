@@ -36,6 +36,7 @@ export const palettes = {
   stage: {
     ...turnout,
     ground: stageColours.ground,
+    surround: '#141418',
     surface: '#1F2025',
     grid: '#292A30',
     guideLine: '#3E3F47',

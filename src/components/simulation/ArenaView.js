@@ -9,7 +9,9 @@ import {Drawing} from '../arena';
 import {Ghosts} from './Ghosts';
 import {MovingHorse} from './MovingHorse';
 
-const HORSE_PX = 54;
+const HORSE_SHARE = 0.115;
+const LEAST_HORSE_PX = 42;
+const LARGE_PX = 700;
 
 /** The whole arena. It is redrawn once a movement; only the horse above it moves. */
 export const ArenaView = memo(
@@ -30,7 +32,11 @@ export const ArenaView = memo(
           widthPx,
           heightPx,
           seenFrom,
-          horsePx: HORSE_PX,
+          letterPx: heightPx > LARGE_PX ? 16 : 13,
+          horsePx: Math.max(
+            Math.min(heightPx, 2 * widthPx) * HORSE_SHARE,
+            LEAST_HORSE_PX,
+          ),
         }),
       [ride.arena, widthPx, heightPx, seenFrom],
     );

@@ -9,7 +9,7 @@ import {LetterBadge} from './LetterBadge';
 import {MovingHorse} from './MovingHorse';
 
 /**
- * Follows the horse of `ride` at the shared time `sec`, `shiftPx` right of the view's centre.
+ * Follows the horse of `ride` at the shared time `sec`, clear of the `covered` margins.
  * `overlay` is SVG in the horse's frame: millimetres from the saddle, the nose up.
  * For a clock that loops, `repeatM` is the {x, y} travelled in one loop: the ground's patterns
  * then repeat over that distance, which hides the jump back.
@@ -21,7 +21,7 @@ export const CloseUp = memo(
     widthPx,
     heightPx,
     pxPerM,
-    shiftPx = 0,
+    covered,
     seenFrom = 'A',
     showsLine = true,
     showsLetter = true,
@@ -37,11 +37,11 @@ export const CloseUp = memo(
           widthPx,
           heightPx,
           pxPerM,
-          shiftPx,
+          covered,
           seenFrom,
           steady,
         }),
-      [arena, widthPx, heightPx, pxPerM, shiftPx, seenFrom, steady],
+      [arena, widthPx, heightPx, pxPerM, covered, seenFrom, steady],
     );
     const scene = useDerivedValue(() => closeUpScene(ride, sec.value, camera));
     return (
@@ -69,5 +69,5 @@ export const CloseUp = memo(
 );
 
 const styles = StyleSheet.create({
-  view: {overflow: 'hidden', backgroundColor: palettes.stage.ground},
+  view: {overflow: 'hidden', backgroundColor: palettes.stage.surround},
 });

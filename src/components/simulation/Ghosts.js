@@ -23,7 +23,7 @@ export const Ghosts = memo(({ride, sec, stepIndex, layout}) => {
           enlarge,
           palette: palettes.stage,
           detail: 'plain',
-          opacity: pose.stepIndex === stepIndex ? 0.42 : 0.2,
+          opacity: pose.stepIndex === stepIndex ? 0.5 : 0.26,
         }),
       ),
     };

@@ -8,13 +8,9 @@ import {HeadOn} from './HeadOn';
 
 // Less than this is flexion at the poll, not bend through the body.
 const STRAIGHT_DEG = 5;
-const PADDING_PX = 8;
-
-export const lateralCardPx = ({widthPx, heightPx}) =>
-  Math.min(widthPx, heightPx) > 600 ? 136 : 88;
 
 /** Angle, bend and tracks as measured from the pose, over a head-on view of the legs. */
-export const LateralCard = ({ride, sec, playing, stepIndex, size, style}) => {
+export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   const {t} = useTranslation();
   const {startSec, gait} = ride.steps[stepIndex];
   const lateral = lateralAt(
@@ -32,30 +28,39 @@ export const LateralCard = ({ride, sec, playing, stepIndex, size, style}) => {
     ),
     tracks,
   };
-  const widthPx = lateralCardPx(size);
+  const {leftPx, widthPx, headOnPx, isFlat} = box;
   return (
-    <View style={[styles.card, {width: widthPx}, style]}>
-      {Object.entries(figures).map(([name, value]) => (
-        <View key={name} accessible>
-          <AppText variant="label" numberOfLines={1} style={styles.label}>
-            {t(`simulation.${name}`)}
-          </AppText>
-          <AppText
-            variant="strong"
-            numberOfLines={1}
-            testID={`lateral-${name}`}>
-            {value}
-          </AppText>
-        </View>
-      ))}
+    <View
+      style={[
+        styles.card,
+        isFlat && styles.flat,
+        {left: leftPx, width: widthPx},
+      ]}>
+      <View style={isFlat ? styles.lines : styles.stack}>
+        {Object.entries(figures).map(([name, value]) => (
+          <View key={name} accessible style={isFlat && styles.line}>
+            <AppText variant="label" numberOfLines={1} style={styles.label}>
+              {t(`simulation.${name}`)}
+            </AppText>
+            <AppText
+              variant={isFlat ? 'control' : 'strong'}
+              numberOfLines={1}
+              testID={`lateral-${name}`}>
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </View>
       <View accessible role="img" aria-label={t('simulation.headOn')}>
-        <AppText variant="label" numberOfLines={1} style={styles.label}>
-          {t('simulation.headOn')}
-        </AppText>
+        {!isFlat && (
+          <AppText variant="label" numberOfLines={1} style={styles.label}>
+            {t('simulation.headOn')}
+          </AppText>
+        )}
         <HeadOn
           {...{ride, sec, side, gait}}
           lateralKey={key}
-          widthPx={widthPx - 2 * PADDING_PX}
+          widthPx={headOnPx}
         />
       </View>
     </View>
@@ -64,10 +69,21 @@ export const LateralCard = ({ride, sec, playing, stepIndex, size, style}) => {
 
 const styles = StyleSheet.create({
   card: {
+    position: 'absolute',
+    top: space.sm,
     gap: space.xs,
-    padding: PADDING_PX,
+    padding: space.sm,
     borderRadius: radius.field,
     backgroundColor: stageColours.control,
   },
-  label: {fontSize: 10, letterSpacing: 0.3},
+  flat: {flexDirection: 'row', alignItems: 'center', maxWidth: 200},
+  stack: {gap: space.xs},
+  lines: {flex: 1, gap: space.xs},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  label: {flexShrink: 1, fontSize: 10, letterSpacing: 0.3},
 });

@@ -46,7 +46,7 @@ export function drawHorse(pose, detail) {
   const skeleton = horseSkeleton(pose);
   const {poll, shoulders, stretch} = skeleton;
   // On the bit the face is near the vertical, so from above it looks shorter.
-  const headLength = 0.92 + 0.13 * stretch;
+  const headLength = 0.9 + 0.1 * stretch;
   const paths = {
     legs: legsPath(skeleton),
     body: bodyPath(skeleton),
@@ -95,8 +95,8 @@ export function horseLayers({coat, palette, detail}) {
   }
   const hoofEdge = {
     stroke: palette.ground,
-    strokeWidth: 9,
-    strokeOpacity: 0.55,
+    strokeWidth: 7,
+    strokeOpacity: 0.5,
   };
   return [
     legs,

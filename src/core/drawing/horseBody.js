@@ -1,3 +1,4 @@
+import {limit} from '../dressage/geometry';
 import {roundedOutline} from './paths';
 import {advance, backJoint, beside} from './skeleton';
 
@@ -14,7 +15,7 @@ const TRUNK = [
   [1150, 262, 0, 0.8],
   [1320, 228, 0, 1],
 ];
-const NECK_HALF_WIDTHS = [0, 142, 116, 96, 84];
+const NECK_HALF_WIDTHS = [0, 142, 114, 90, 78];
 const MUSCLE_SWING = 0.07;
 
 // Muscles that catch the light: rows of [distance from the hips, distance from the spine].
@@ -131,10 +132,12 @@ const TAIL_HALF_WIDTHS = [34, 52, 92, 108];
 
 function tailPath(skeleton) {
   'worklet';
-  const {hooves, speedMps, turnPerMm} = skeleton;
+  const {hooves, speedMps, sidewaysMps, turnPerMm} = skeleton;
   // The dock follows the hind legs' reach and the skirt their lift, a quarter stride later.
   const sway = (hooves.LH.y - hooves.RH.y) / 9000;
   const whip = (hooves.LH.lift - hooves.RH.lift) * 0.13;
+  // The skirt trails along the line of travel, whichever way the quarters point.
+  const trail = limit(sidewaysMps * 0.08, -0.14, 0.14);
   const linkMm = 108 + Math.min(speedMps, 6) * 10;
   let at = backJoint(skeleton, -235);
   const left = [beside(at, 50, 0)];
@@ -143,7 +146,7 @@ function tailPath(skeleton) {
     left.push(beside(at, 0, TAIL_HALF_WIDTHS[index]));
     right.push(beside(at, 0, -TAIL_HALF_WIDTHS[index]));
     const swing = index < 2 ? sway : whip - sway;
-    at = advance(at, -linkMm, swing - linkMm * turnPerMm * 0.25);
+    at = advance(at, -linkMm, swing + trail - linkMm * turnPerMm * 0.25);
   }
   const drift = whip * -260;
   left.push(

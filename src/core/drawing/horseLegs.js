@@ -61,9 +61,13 @@ export function legsPath(skeleton) {
 
 export const HOOF_RADIUS_MM = 68;
 
-/** Solid while it bears weight, an open shoe while it is in the air. */
+/** Solid while it bears weight, an open shoe, nearer the eye, while it is in the air. */
 export function hoofPath(skeleton, key) {
   'worklet';
   const hoof = skeleton.hooves[key];
-  return shoePath(hoof, HOOF_RADIUS_MM, hoof.down ? 0.88 : 0.2);
+  return shoePath(
+    hoof,
+    HOOF_RADIUS_MM * (1 + 0.15 * hoof.lift),
+    hoof.down ? 0.88 : 0.36,
+  );
 }

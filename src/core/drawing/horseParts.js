@@ -10,19 +10,19 @@ const both = rows =>
   roundedOutline(toPoints(rows, 1)) + roundedOutline(toPoints(rows, -1));
 
 // Where the reins are fastened: on the head, from the poll; in the hands, from the saddle.
-export const BIT_MM = {ahead: 430, aside: 66};
+export const BIT_MM = {ahead: 430, aside: 78};
 export const HAND_MM = {ahead: 395, aside: 62};
 
 // prettier-ignore
 const HEAD = {
-  skull: whole([[66, 50], [100, -40], [128, -180], [92, -275], [62, -400], [80, -485], [54, -552]]),
-  ears: both([[34, 56], [34, -24], [72, -84], [136, -124, true], [146, -30], [102, 62]]),
-  earHollows: both([[66, 26], [72, -40], [124, -94, true], [116, -8]]),
-  eyes: both([[114, -172], [84, -190], [90, -240], [112, -222]]),
-  nostrils: both([[56, -470], [30, -492], [30, -530], [58, -508]]),
-  blaze: whole([[0, -135, true], [36, -195], [13, -270], [13, -400], [22, -480], [0, -515, true]]),
-  forelock: whole([[22, 50], [44, -30], [24, -100], [0, -165, true]]),
-  bridle: 'M-106 -112Q0 -142 106 -112M-66 -372Q0 -394 66 -372M-70 -372L-72 -432M70 -372L72 -432',
+  skull: whole([[77, 50], [117, -40], [150, -180], [108, -275], [73, -400], [94, -485], [63, -552]]),
+  ears: both([[40, 56], [40, -24], [84, -84], [159, -124, true], [171, -30], [119, 62]]),
+  earHollows: both([[77, 26], [84, -40], [145, -94, true], [136, -8]]),
+  eyes: both([[133, -172], [98, -190], [105, -240], [131, -222]]),
+  nostrils: both([[66, -470], [35, -492], [35, -530], [68, -508]]),
+  blaze: whole([[0, -135, true], [42, -195], [15, -270], [15, -400], [26, -480], [0, -515, true]]),
+  forelock: whole([[26, 50], [51, -30], [28, -100], [0, -165, true]]),
+  bridle: 'M-124 -112Q0 -142 124 -112M-78 -372Q0 -394 78 -372',
 };
 
 // prettier-ignore
@@ -55,7 +55,7 @@ export const headShapes = (coat, palette) => [
   path(HEAD.skull, palette.sheen, {fillOpacity: 0.14}),
   path(HEAD.blaze, palette.marking, {fillOpacity: 0.92}),
   path(HEAD.eyes + HEAD.nostrils, palette.leather),
-  path(HEAD.bridle, 'none', {stroke: palette.leather, strokeWidth: 17}),
+  path(HEAD.bridle, 'none', {stroke: palette.leather, strokeWidth: 14}),
   path(HEAD.ears, coat, edge(palette)),
   path(HEAD.earHollows, palette.shade, {fillOpacity: 0.45}),
   path(HEAD.forelock, palette.hair),

@@ -129,6 +129,9 @@ export function horseSkeleton(pose) {
     hooves: hoofJoints(pose, place),
     stretch: pose.neck.stretch,
     speedMps: Math.abs(pose.speedMps),
+    sidewaysMps:
+      pose.speedMps *
+      Math.sin((pose.travelDeg - pose.hips.headingDeg) * RAD_PER_DEG),
   };
   skeleton.hips = backJoint(skeleton, 0);
   skeleton.shoulders = backJoint(skeleton, BACK_MM);

@@ -14,3 +14,4 @@ export {
   closeUpCamera,
   closeUpScene,
 } from './scenes';
+export {stageLayout} from './stageLayout';

@@ -1,6 +1,6 @@
 // A scene is one frame of a view: `paths` and `places` by name, which the components pick from.
 import {arenaSize, lettersOf, poseAt} from '../dressage';
-import {distance, limit} from '../dressage/geometry';
+import {distance, limit, mix} from '../dressage/geometry';
 import {
   createProjection,
   drawHorse,
@@ -13,10 +13,11 @@ import {
 export const TILE_PX = 96;
 export const BADGE_PX = 32;
 
-const VIEW_ACROSS_M = 5;
+const VIEW_ACROSS_M = 4.4;
 const VIEW_ALONG_M = 6.2;
 const MAX_PX_PER_M = 120;
-const BADGE_INSET_PX = BADGE_PX / 2 + 10;
+const BADGE_INSET_PX = BADGE_PX / 2 + 6;
+const UNCOVERED = {leftPx: 0, topPx: 0, bottomPx: 0};
 
 function horseScene(pose, projection, detail) {
   'worklet';
@@ -41,14 +42,14 @@ const fittingPxPerM = (widthPx, heightPx) =>
     MAX_PX_PER_M,
   );
 
-/** What stays the same from one close-up frame to the next. */
+/** What stays the same from frame to frame. `covered` is the margins that other things lie on. */
 export function closeUpCamera({
   arena,
   widthPx,
   heightPx,
   seenFrom,
   steady,
-  shiftPx = 0,
+  covered = UNCOVERED,
   pxPerM = fittingPxPerM(widthPx, heightPx),
 }) {
   const {widthM, lengthM} = arenaSize(arena);
@@ -59,7 +60,18 @@ export function closeUpCamera({
     ...letter,
     px: letterCentre(layout, letter),
   }));
-  return {layout, letters, widthPx, heightPx, shiftPx, steady};
+  const {leftPx, topPx, bottomPx} = covered;
+  const focus = {
+    x: widthPx / 2 + leftPx / 4,
+    y: (heightPx + topPx - bottomPx) / 2,
+  };
+  const clear = {
+    left: leftPx + BADGE_INSET_PX,
+    right: widthPx - BADGE_INSET_PX,
+    top: topPx + BADGE_INSET_PX,
+    bottom: heightPx - bottomPx - BADGE_INSET_PX,
+  };
+  return {layout, letters, widthPx, heightPx, focus, clear, steady};
 }
 
 function nearestLetter(letters, to) {
@@ -82,32 +94,32 @@ function nearestLetter(letters, to) {
  */
 export function closeUpScene(ride, sec, camera) {
   'worklet';
-  const {layout, letters, widthPx, heightPx, shiftPx, steady} = camera;
+  const {layout, letters, widthPx, heightPx, focus, clear, steady} = camera;
   const pose = poseAt(ride, sec);
   const scene = horseScene(pose, layout.projection, 'hooves');
   const {horse} = scene.places;
   const hips = project(layout.projection, pose.hips);
   const back = steady ? 0 : 0.5;
-  const eyeX = horse.x + (hips.x - horse.x) * back - shiftPx;
-  const eyeY = horse.y + (hips.y - horse.y) * back;
-  const shiftX = widthPx / 2 - eyeX;
-  const shiftY = heightPx / 2 - eyeY;
-  const tileX = Math.round(eyeX / TILE_PX) * TILE_PX;
-  const tileY = Math.round(eyeY / TILE_PX) * TILE_PX;
-  const letter = nearestLetter(letters, pose);
-
+  const shiftX = focus.x - mix(horse.x, hips.x, back);
+  const shiftY = focus.y - mix(horse.y, hips.y, back);
   horse.x += shiftX;
   horse.y += shiftY;
+
+  const tileX = Math.round((widthPx / 2 - shiftX) / TILE_PX) * TILE_PX;
+  const tileY = Math.round((heightPx / 2 - shiftY) / TILE_PX) * TILE_PX;
   scene.places.patch = {x: tileX + shiftX, y: tileY + shiftY};
   scene.places.ground = {
     x: (widthPx + TILE_PX) / 2 - tileX,
     y: (heightPx + TILE_PX) / 2 - tileY,
   };
+
   // A letter out of view waits at the edge, on the side where it lies.
+  const {name, px} = nearestLetter(letters, pose);
+  const spot = {x: px.x + shiftX, y: px.y + shiftY};
   scene.places.letter = {
-    x: limit(letter.px.x + shiftX, BADGE_INSET_PX, widthPx - BADGE_INSET_PX),
-    y: limit(letter.px.y + shiftY, BADGE_INSET_PX, heightPx - BADGE_INSET_PX),
+    x: limit(spot.x, clear.left, clear.right),
+    y: limit(spot.y, clear.top, clear.bottom),
   };
-  scene.letter = letter.name;
+  scene.letter = {name, inView: distance(spot, scene.places.letter) < BADGE_PX};
   return scene;
 }
