@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <title>Equestrian Training Planner</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

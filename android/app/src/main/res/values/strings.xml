@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">EquestrianTrainingPlanner</string>
+    <string name="app_name">Equestrian Training Planner</string>
 </resources>
