@@ -4,21 +4,29 @@ import {describeRefusal} from '../i18n/describeRefusal';
 import {pickFile} from '../services/pickFile';
 import {importItems} from '../stores/importItems';
 import {showToast} from '../stores/toastStore';
+import {useOpenEditor} from './useOpenEditor';
 
 /** `progress` runs from 0 to 1 while a file is being opened, and is null otherwise. */
 export const useOpenFile = () => {
   const {t} = useTranslation();
+  const openEditor = useOpenEditor();
   const [progress, setProgress] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
-  const summary = ({added, skipped}) => {
-    if (!added && skipped) {
-      return t('library.nothingNew');
+  const announce = ({arrivals, skipped}) => {
+    const added = t('library.added', {count: arrivals.length});
+    if (!arrivals.length) {
+      showToast(skipped ? t('library.nothingNew') : added);
+      return;
     }
-    const text = t('library.added', {count: added});
-    return skipped
-      ? t('library.addedAndSkipped', {added: text, skipped})
-      : text;
+    // Items keep their dates, so one may land far down the list. A shared plan comes last.
+    showToast(
+      skipped ? t('library.addedAndSkipped', {added, skipped}) : added,
+      {
+        label: t('library.openAdded'),
+        onPress: () => openEditor(arrivals.at(-1)),
+      },
+    );
   };
 
   const openFile = async () => {
@@ -26,7 +34,7 @@ export const useOpenFile = () => {
       const file = await pickFile();
       if (file) {
         setProgress(0);
-        showToast(summary(await importItems(file, setProgress)));
+        announce(await importItems(file, setProgress));
       }
     } catch (error) {
       setRefusal(describeRefusal(error, 'library.fileUnreadable'));

@@ -26,7 +26,7 @@ const inTurns = async (entries, work, onProgress) => {
   }
 };
 
-/** Checks the whole file before it writes anything. Gives `{added, skipped}`. */
+/** Checks the whole file before it writes anything. Gives `{arrivals, skipped}`. */
 export const importItems = async (file, onProgress) => {
   checkFileSize(file.bytes);
   const entries = readDesignFile(await file.readText());
@@ -61,5 +61,5 @@ export const importItems = async (file, onProgress) => {
     showInLibrary(written);
     tellOtherTabs({imported: true});
   }
-  return {added: arrivals.length, skipped: items.length - arrivals.length};
+  return {arrivals, skipped: items.length - arrivals.length};
 };

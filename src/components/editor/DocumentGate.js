@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {DocumentContext} from '../../hooks/useDocument';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {openDocument} from '../../stores/documentStore';
+import {hideToast} from '../../stores/toastStore';
 import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
 import {TopBar} from '../TopBar';
@@ -20,6 +21,8 @@ export const DocumentGate = ({kind, id, children}) => {
       reason => ({error: reason}),
     );
     opening.then(setOutcome);
+    // A toast's action belongs to the screen that showed it.
+    hideToast();
     return () => {
       opening.then(outcome => outcome.document?.close());
     };

@@ -1,6 +1,6 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {OTHER_ARENA, filterRows, searchRows} from '../../core/library';
 import {useChoices} from '../../hooks/useChoices';
@@ -50,25 +50,31 @@ export const LibraryBrowser = () => {
         style={styles.search}
       />
       <FilterChips filters={filters} values={chosen} onChange={setChosen} />
-      {found.length > 0 && <LibraryList rows={found} />}
-      {!found.length && !textsLoaded && (
-        <EmptyState title={t('library.searching')} />
-      )}
-      {!found.length && textsLoaded && (
-        <EmptyState
-          title={t('library.noMatchTitle')}
-          body={t('library.noMatchBody')}>
-          <Button
-            variant="secondary"
-            label={t('library.showAll')}
-            onPress={showAll}
-          />
-        </EmptyState>
-      )}
+      <View
+        testID="library-results"
+        aria-busy={searchedQuery !== query}
+        style={styles.results}>
+        {found.length > 0 && <LibraryList rows={found} />}
+        {!found.length && !textsLoaded && (
+          <EmptyState title={t('library.searching')} />
+        )}
+        {!found.length && textsLoaded && (
+          <EmptyState
+            title={t('library.noMatchTitle')}
+            body={t('library.noMatchBody')}>
+            <Button
+              variant="secondary"
+              label={t('library.showAll')}
+              onPress={showAll}
+            />
+          </EmptyState>
+        )}
+      </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  results: {flex: 1},
   search: {marginHorizontal: space.lg, marginBottom: space.sm},
 });
