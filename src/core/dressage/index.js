@@ -1,5 +1,7 @@
 export {
   arenaSize,
+  cornerBetween,
+  inwardDeg,
   isPointName,
   lettersOf,
   mirrorPointName,
@@ -9,12 +11,13 @@ export {
 export {
   MOVEMENTS,
   fieldOf,
+  gaitOf,
   movementOf,
   paceSpeedMps,
   stepSpeedMps,
   variantOf,
 } from './movements';
-export {timeRoutine, timeStep} from './timing';
+export {pointNamesOf, timeRoutine, timeStep} from './timing';
 export {planRide} from './planRide';
 export {checkStep} from './problems';
 export {riddenLine} from './riddenLine';

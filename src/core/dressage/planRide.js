@@ -117,9 +117,8 @@ export function planRide(routine, {postures} = {}) {
     run.fadeOutSec = runIndex < planned.length - 1 ? fadeSec : 0;
     for (const pass of ridden.filter(({repeat}) => !repeat)) {
       const {route, stepIndex, isTooTight} = pass;
-      const aboutTurn = route.aboutTurn || isTooTight;
       steps.push(plannedStep(pass, run, runIndex));
-      for (const problem of problemsOf({...route, aboutTurn}, level)) {
+      for (const problem of problemsOf({...route, isTooTight}, level)) {
         problems.push({stepIndex, ...problem});
       }
     }

@@ -34,7 +34,8 @@ function levelOf({step, movement, gait}) {
 // Each gives the details of its advice, or nothing.
 const ADVICE = {
   gap: ({setting: {gapM}}) => gapM > 0 && {gapM},
-  'about-turn': ({aboutTurn}) => aboutTurn && {},
+  'about-turn': ({aboutTurn, isTooTight}) =>
+    isTooTight ? {reason: 'too-tight'} : aboutTurn && {},
   'too-steep'({sections}) {
     const angleDeg = Math.round(sections?.[0].slantDeg ?? 0);
     return angleDeg > MAX_SLANT_DEG && {angleDeg, maxDeg: MAX_SLANT_DEG};

@@ -13,6 +13,9 @@ const INTERLUDES = {
   trot: {rhythm: 'trot', seconds: 2.3, speed: 0.72, share: 0.5},
 };
 
+const MIN_INTERLUDE_SHARE = 0.15;
+const MAX_CANTER_MPS = 6;
+
 const rhythmOf = ({movement, gait}) =>
   movement.key === 'passage' ? 'passage' : gait;
 
@@ -39,10 +42,15 @@ export function paceSpansOf(pass) {
     return [whole];
   }
   const seconds = moveToSec - moveFromSec;
-  const slowMps = (interlude.speed * (toM - fromM)) / seconds;
+  const meanMps = (toM - fromM) / seconds;
+  const slowMps = interlude.speed * meanMps;
+  // The canter has to make up the time, and it can only go so fast.
+  const spareShare =
+    Math.max(0, MAX_CANTER_MPS - meanMps) /
+    Math.max(1, MAX_CANTER_MPS - slowMps);
+  const share = limit(spareShare, MIN_INTERLUDE_SHARE, interlude.share);
   const wantedM =
-    slowMps *
-    Math.min(interlude.seconds, (interlude.share * seconds) / changes.length);
+    slowMps * Math.min(interlude.seconds, (share * seconds) / changes.length);
   const spans = [{...whole}];
   for (const {atM, index, lead} of changes) {
     const next = marks[index + 1];

@@ -7,21 +7,21 @@ import {cutRadiusM, endOfPiece, leadInPerM, pieceFrom} from '../pieces';
 const SLANT_DEG = 60;
 const SLANT_RADIUS_M = 5;
 const SIDEWAYS_RADIUS_M = 3;
+// Where the line runs on but the body has to turn to it.
+const YAW_DEG_PER_M = 20;
 
 /** The length that each piece would give up to a corner between them. */
-export function cornerTrimM(before, after) {
+export function cornerTrimM(before, after, cornerRadiusM) {
   const turnDeg = wrapDeg(after.headingDeg - endOfPiece(before).headingDeg);
   if (Math.abs(turnDeg) < 0.01) {
-    return Math.abs(after.yawDeg - before.yawDeg) / 20;
+    return Math.abs(after.yawDeg - before.yawDeg) / YAW_DEG_PER_M;
   }
   const cornerM =
-    Math.abs(turnDeg) < SLANT_DEG
-      ? SLANT_RADIUS_M
-      : Math.min(before.cornerRadiusM, after.cornerRadiusM);
+    Math.abs(turnDeg) < SLANT_DEG ? SLANT_RADIUS_M : cornerRadiusM;
   const radiusM = before.yawDeg && after.yawDeg ? SIDEWAYS_RADIUS_M : cornerM;
   return Math.max(
     Math.min(radiusM, cutRadiusM(turnDeg)) * leadInPerM(turnDeg),
-    Math.abs(after.yawDeg - before.yawDeg) / 20,
+    Math.abs(after.yawDeg - before.yawDeg) / YAW_DEG_PER_M,
   );
 }
 
@@ -38,6 +38,7 @@ export function stopTrimM(stop, end, way) {
     turn > 1e-4 ? Math.max(1, 7 * Math.sqrt(turn)) : 0,
     asideM > 1e-4 ? Math.max(1, 5 * Math.sqrt(asideM)) : 0,
     aheadM > 1e-4 ? 1 : 0,
+    Math.abs(end.yawDeg) / YAW_DEG_PER_M,
   );
   return Math.max(0, aheadM + neededM);
 }

@@ -3,6 +3,8 @@
 import maxBy from 'lodash/maxBy';
 
 import {HOOVES, RHYTHMS} from '../horse';
+import {itemAt} from '../play/lookup';
+import {secAtM} from './pace';
 
 const OTHER_SIDE = {LF: 'RF', RF: 'LF', LH: 'RH', RH: 'LH'};
 // In strides: the legs close up as the horse stops, and lift before they land.
@@ -10,6 +12,7 @@ const CLOSING_STRIDES = 0.3;
 const OPENING_STRIDES = 0.45;
 // Strides outside the run, so that it starts and ends in mid-stride.
 const SPARE_STRIDES = 2;
+const STANDING_REACH_M = 0.9;
 
 const isSameGait = (a, b) =>
   a.rhythm === b.rhythm && a.lead === b.lead && !a.strides && !b.strides;
@@ -95,14 +98,34 @@ function chooseLandings(span, before, after, side) {
 const swingSecOf = ({rhythm, beat}) =>
   (1 - RHYTHMS[rhythm].duty) * beat.strideSec;
 
-function rowsOf(spans, hoof) {
+/** However hard the horse brakes or sets off, a standing hoof is within reach. */
+function reachOf({startSec, endSec}, phases) {
+  const [before, after] = [startSec - 1e-6, endSec + 1e-6].map(sec =>
+    itemAt(phases, sec),
+  );
+  return {
+    fromSec: before.toStop
+      ? secAtM(before.pace, Math.max(0, before.lengthM - STANDING_REACH_M))
+      : -Infinity,
+    toSec: after.fromStop
+      ? secAtM(after.pace, Math.min(after.lengthM, STANDING_REACH_M))
+      : Infinity,
+  };
+}
+
+function rowsOf(spans, phases, hoof) {
   const rows = [];
   const row = (startSec, strideSec, count, stanceSec, standSec = null) =>
     count > 0 && rows.push({startSec, strideSec, count, stanceSec, standSec});
-  const stand = (landedSec, standing, next) => {
+  const stand = (dueSec, standing, next) => {
+    const {fromSec, toSec} = reachOf(standing, phases);
+    const landedSec = Math.max(dueSec, fromSec);
     const gapSec = next ? next.landings[hoof].firstSec - landedSec : 0;
     const stanceSec = next
-      ? Math.max(gapSec - swingSecOf(next), gapSec / 4)
+      ? Math.min(
+          Math.max(gapSec - swingSecOf(next), gapSec / 4),
+          toSec - landedSec,
+        )
       : 0;
     row(landedSec, 1, 1, stanceSec, (standing.startSec + standing.endSec) / 2);
   };
@@ -140,7 +163,7 @@ function rowsOf(spans, hoof) {
 }
 
 /** `side` picks the leg that walk and trot begin with, where nothing else does. */
-export function planLegs(gaits, endSec, side) {
+export function planLegs(gaits, phases, endSec, side) {
   const spans = mergeGaits(gaits, endSec);
   const eachMoving = work =>
     spans.forEach(
@@ -156,7 +179,7 @@ export function planLegs(gaits, endSec, side) {
   let stridesBefore = 0;
   return {
     hooves: Object.fromEntries(
-      HOOVES.map((hoof, index) => [hoof, rowsOf(spans, index)]),
+      HOOVES.map((hoof, index) => [hoof, rowsOf(spans, phases, index)]),
     ),
     gaits: spans
       .filter((span, index) => span.endSec > span.startSec || !index)

@@ -1,48 +1,13 @@
 // Turns the sections of the steps between two stops into one smooth line.
 import {advance, distance, leftOfM, limit, wrapDeg} from '../geometry';
 import {SADDLE_TO_NOSE_M} from '../horse';
-import {alongPiece, endOfPiece, insidePoint} from '../pieces';
+import {endOfPiece, insidePoint, pieceFrom} from '../pieces';
 import {axisDegAt, pointAt} from '../play/lookup';
 import {bridge, cornerTrimM, stopTrimM} from './joins';
+import {gatherStrands, sliceStrand} from './strands';
 
-// The share at either end of lateral work that a turn may take.
-const LATERAL_END_SHARE = 0.3;
 const CORNER_DEG = 30;
-
-const isSameStraight = (before, after) =>
-  !before.turnDegPerM &&
-  !after.turnDegPerM &&
-  Math.abs(before.yawDeg - after.yawDeg) < 1e-6 &&
-  Math.abs(wrapDeg(before.headingDeg - after.headingDeg)) < 1e-6;
-
-/** Straights that run on become one, so that a corner can span steps. */
-function gather(sections) {
-  const pieces = [];
-  const ends = sections.map(({section, cornerRadiusM}) => {
-    for (const piece of section.pieces) {
-      let last = pieces[pieces.length - 1];
-      if (!last || !isSameStraight(last, piece)) {
-        last = {
-          ...piece,
-          lengthM: 0,
-          cornerRadiusM,
-          keepFromM: Infinity,
-          keepToM: 0,
-        };
-        pieces.push(last);
-      }
-      if (section.posture || piece.turnDegPerM) {
-        const freeM = piece.lengthM * LATERAL_END_SHARE;
-        last.keepFromM = Math.min(last.keepFromM, last.lengthM + freeM);
-        last.keepToM = last.lengthM + piece.lengthM - freeM;
-      }
-      last.lengthM += piece.lengthM;
-    }
-    const index = pieces.length - 1;
-    return {index, atM: pieces[index].lengthM, letter: section.letter};
-  });
-  return {pieces, ends};
-}
+const RUN_OUT_M = 4;
 
 /** A line that starts or ends square to a wall leaves room for the horse. */
 function openTrimM(end, way, arenaLengthM) {
@@ -50,24 +15,26 @@ function openTrimM(end, way, arenaLengthM) {
   return distance(beyond, insidePoint(beyond, arenaLengthM, 0));
 }
 
-/** What each piece gives up at its start, and at last what the end does. */
-function trimsOf(pieces, fromStop, toStop, arenaLengthM) {
-  const endTrimM = (stop, end, way) =>
-    stop ? stopTrimM(stop, end, way) : openTrimM(end, way, arenaLengthM);
+/** What each strand gives up at its start, and at last what the end does. */
+function trimsOf(strands, [startTrimM, endTrimM]) {
   const wanted = [
-    endTrimM(fromStop, pieces[0], 1),
-    ...pieces.slice(1).map((piece, index) => cornerTrimM(pieces[index], piece)),
-    endTrimM(toStop, endOfPiece(pieces[pieces.length - 1]), -1),
+    startTrimM,
+    ...strands.slice(1).map((after, index) => {
+      const {last, endRadiusM} = strands[index];
+      const radiusM = Math.min(endRadiusM, after.startRadiusM);
+      return cornerTrimM(last, after.pieces[0], radiusM);
+    }),
+    endTrimM,
   ].map((trimM, index) => {
-    const [before, after] = [pieces[index - 1], pieces[index]];
+    const [before, after] = [strands[index - 1], strands[index]];
     return Math.min(
       trimM,
       before ? before.lengthM - before.keepToM : Infinity,
       after ? Math.min(after.lengthM, after.keepFromM) : Infinity,
     );
   });
-  const shares = pieces.map((piece, index) =>
-    Math.min(1, (0.999 * piece.lengthM) / (wanted[index] + wanted[index + 1])),
+  const shares = strands.map(({lengthM}, index) =>
+    Math.min(1, (0.999 * lengthM) / (wanted[index] + wanted[index + 1])),
   );
   return wanted.map(
     (trimM, index) =>
@@ -90,10 +57,10 @@ function abreastM(line, point, {fromM, toM}) {
   return (lowM + highM) / 2;
 }
 
-function lay(pieces, trims, fromStop, toStop) {
+function lay(strands, trims, fromStop, toStop) {
   const line = [];
   let lengthM = 0;
-  let headingDeg = (fromStop ?? pieces[0]).headingDeg;
+  let headingDeg = (fromStop ?? strands[0].pieces[0]).headingDeg;
   const add = piece => {
     headingDeg += wrapDeg(piece.headingDeg - headingDeg);
     line.push({
@@ -119,43 +86,35 @@ function lay(pieces, trims, fromStop, toStop) {
     }
     joins.push({fromM, toM: lengthM});
   };
-  pieces.forEach((piece, index) => {
-    const start = alongPiece(piece, trims[index]);
-    join(start, piece.yawDeg);
-    add({
-      ...piece,
-      ...start,
-      lengthM: piece.lengthM - trims[index] - trims[index + 1],
-    });
+  strands.forEach((strand, index) => {
+    const toM = strand.lengthM - trims[index + 1];
+    const pieces = sliceStrand(strand, trims[index], toM);
+    join(pieces[0], pieces[0].yawDeg);
+    pieces.forEach(add);
   });
   join(toStop, 0);
   return {line, joins, lengthM};
 }
 
-/**
- * The ridden `line`, its `joins`, and `marks` where each section starts and
- * the last one ends. A mark in a corner also says where that starts and ends.
- */
-export function planLine(sections, fromStop, toStop, arenaLengthM) {
-  const {pieces, ends} = gather(sections);
-  const trims = trimsOf(pieces, fromStop, toStop, arenaLengthM);
-  const {line, joins, lengthM} = lay(pieces, trims, fromStop, toStop);
+function planWhole(sections, endTrimsM, fromStop, toStop) {
+  const {strands, ends} = gatherStrands(sections);
+  const trims = trimsOf(strands, endTrimsM);
+  const {line, joins, lengthM} = lay(strands, trims, fromStop, toStop);
   const markIn = (join, atM) =>
     Math.abs(axisDegAt(line, join.toM) - axisDegAt(line, join.fromM)) >
     CORNER_DEG
       ? {atM, beforeM: join.fromM, afterM: join.toM}
       : {atM, beforeM: atM, afterM: atM};
   const marks = [markIn(joins[0], 0)];
-  ends.slice(0, -1).forEach(({index, atM, letter}, count) => {
-    const piece = pieces[index];
+  ends.slice(0, -1).forEach(({index, atM, point}, count) => {
     const isEarly = atM < trims[index];
-    const isLate = atM >= piece.lengthM - trims[index + 1];
+    const isLate = atM >= strands[index].lengthM - trims[index + 1];
     const keptM = joins[index].toM + atM - trims[index];
     const join =
       isEarly || isLate
         ? joins[isEarly ? index : index + 1]
         : {fromM: keptM, toM: keptM};
-    const foundM = abreastM(line, letter ?? alongPiece(piece, atM), join);
+    const foundM = abreastM(line, point, join);
     // Steps inside one turn must still each have some of the line.
     const leastM = lengthM / ends.length / 1000;
     const latestM = lengthM - leastM * (ends.length - count);
@@ -163,4 +122,46 @@ export function planLine(sections, fromStop, toStop, arenaLengthM) {
   });
   marks.push(markIn(joins[joins.length - 1], lengthM));
   return {line, joins, marks, lengthM};
+}
+
+/** Some line beyond an open end, so that a corner close to it is still round. */
+function runOut(end, way, cornerRadiusM) {
+  const start = way > 0 ? advance(end, end.headingDeg, -RUN_OUT_M) : end;
+  const piece = pieceFrom({...end, ...start}, RUN_OUT_M, 0, end.yawDeg);
+  return {section: {pieces: [piece]}, cornerRadiusM};
+}
+
+/**
+ * The ridden `line`, its `joins`, and `marks` where each section starts and
+ * the last one ends. A mark in a corner also says where that starts and ends.
+ */
+export function planLine(sections, fromStop, toStop, arenaLengthM) {
+  const [first, last] = [sections[0], sections[sections.length - 1]];
+  const lastPiece = last.section.pieces[last.section.pieces.length - 1];
+  const planEnd = (stop, end, way, {cornerRadiusM}) => {
+    const trimM = stop
+      ? stopTrimM(stop, end, way)
+      : openTrimM(end, way, arenaLengthM);
+    return {
+      trimM,
+      more: stop || trimM ? [] : [runOut(end, way, cornerRadiusM)],
+    };
+  };
+  const before = planEnd(fromStop, first.section.pieces[0], 1, first);
+  const after = planEnd(
+    toStop,
+    {...lastPiece, ...endOfPiece(lastPiece)},
+    -1,
+    last,
+  );
+  const whole = planWhole(
+    [...before.more, ...sections, ...after.more],
+    [before.trimM, after.trimM],
+    fromStop,
+    toStop,
+  );
+  return {
+    ...whole,
+    marks: whole.marks.slice(before.more.length).slice(0, sections.length + 1),
+  };
 }

@@ -5,6 +5,9 @@ const HALF_TRANSITION_SEC = 0.5;
 const BRAKING_SEC = 1.5;
 const MAX_CARRY_OVER_MPS = 0.9;
 
+const MAX_CRUISE_MPS = 7.6;
+const RAMP_SHARES = [1, 0.7, 0.45];
+
 const meanMps = span => (span.toM - span.fromM) / (span.endSec - span.startSec);
 
 /** Near the slower pace, which could not otherwise keep to its own time. */
@@ -26,12 +29,21 @@ export function planPace(spans, fromStop, toStop, brakingSec = BRAKING_SEC) {
     const lastMps = toStop ? 0 : meanMps(span);
     const endMps = next ? meetingMps(span, next) : lastMps;
     const seconds = endSec - startSec;
-    const [inSec, outSec] = [startMps, endMps].map(speedMps =>
-      Math.min(speedMps ? HALF_TRANSITION_SEC : brakingSec, seconds / 3),
-    );
-    const cruiseMps =
-      (toM - fromM - (inSec * startMps + outSec * endMps) / 2) /
-      (seconds - (inSec + outSec) / 2);
+    const ramps = share => {
+      const [inSec, outSec] = [startMps, endMps].map(
+        speedMps =>
+          share *
+          Math.min(speedMps ? HALF_TRANSITION_SEC : brakingSec, seconds / 3),
+      );
+      const cruiseMps =
+        (toM - fromM - (inSec * startMps + outSec * endMps) / 2) /
+        (seconds - (inSec + outSec) / 2);
+      return {inSec, outSec, cruiseMps};
+    };
+    // A short line between slow work is ridden briskly, not at a gallop.
+    const {inSec, outSec, cruiseMps} =
+      RAMP_SHARES.map(ramps).find(ramp => ramp.cruiseMps <= MAX_CRUISE_MPS) ??
+      ramps(RAMP_SHARES[RAMP_SHARES.length - 1]);
     keys.push(
       {
         startSec,

@@ -2,64 +2,67 @@
 // apart in canter. They show only once the line has its speeds.
 import minBy from 'lodash/minBy';
 
-import {SADDLE_TO_HIPS_M, SADDLE_TO_SHOULDERS_M} from '../horse';
+import {bearingDeg, wrapDeg} from '../geometry';
 import {pieceClearanceM} from '../pieces';
-import {axisDegAt, indexAt, progressAt} from '../play/lookup';
+import {bodyAt} from '../play/body';
+import {indexAt} from '../play/lookup';
 import {isOffPace} from '../problems';
 import {secAtM} from './pace';
 
 // Leaves a margin under the 200 that the body never exceeds.
-const MAX_TURN_DEG_PER_SEC = 175;
-// Slower than this for each metre, no pace could turn too fast.
+const MAX_TURN_DEG_PER_SEC = 185;
+// On a wider curve than this no pace turns too fast, unless it is lateral.
 const GENTLE_DEG_PER_M = 21;
+const MAX_ARC_DEG = 200;
 const MIN_CLEARANCE_M = 0.3;
 const MAX_YAW_DEG = 76;
-const SAMPLE_M = 0.25;
+const SAMPLE_SEC = 0.05;
+const MAX_SAMPLES = 80;
 
-function turnsTooFast({line, pace}, piece) {
-  const facingDeg = atM =>
-    (axisDegAt(line, atM - SADDLE_TO_HIPS_M) +
-      axisDegAt(line, atM + SADDLE_TO_SHOULDERS_M)) /
-    2;
-  const endM = piece.startM + piece.lengthM;
-  for (let atM = piece.startM - SAMPLE_M; atM < endM; atM += SAMPLE_M) {
-    const middleSec = secAtM(pace, Math.max(0, atM + SAMPLE_M / 2));
-    const {speedMps} = progressAt(pace, middleSec);
-    const turnDeg = Math.abs(facingDeg(atM + SAMPLE_M) - facingDeg(atM));
-    if ((turnDeg / SAMPLE_M) * speedMps > MAX_TURN_DEG_PER_SEC) {
+function turnsTooFast(run, fromSec, toSec) {
+  const facingDeg = sec => {
+    const {hips, shoulders} = bodyAt(run, sec);
+    return bearingDeg(hips, shoulders);
+  };
+  const sampleSec = Math.max(SAMPLE_SEC, (toSec - fromSec) / MAX_SAMPLES);
+  let beforeDeg = facingDeg(fromSec - sampleSec);
+  for (let sec = fromSec; sec < toSec + sampleSec; sec += sampleSec) {
+    const deg = facingDeg(sec);
+    if (Math.abs(wrapDeg(deg - beforeDeg)) > MAX_TURN_DEG_PER_SEC * sampleSec) {
       return true;
     }
+    beforeDeg = deg;
   }
   return false;
 }
 
-function isRideable(phase, piece, isHurried, arenaLengthM) {
-  const {lengthM, turnDegPerM, yawDeg, yawDegPerM} = piece;
-  const isGentle = Math.abs(turnDegPerM + yawDegPerM) < GENTLE_DEG_PER_M;
-  return (
-    Math.abs(turnDegPerM * lengthM) < 200 &&
-    Math.abs(yawDeg + yawDegPerM * lengthM) < MAX_YAW_DEG &&
-    pieceClearanceM(piece, arenaLengthM) > MIN_CLEARANCE_M &&
-    (isGentle || isHurried || !turnsTooFast(phase, piece))
-  );
-}
+const isMisshapen = (piece, arenaLengthM) =>
+  Math.abs(piece.turnDegPerM * piece.lengthM) > MAX_ARC_DEG ||
+  Math.abs(piece.yawDeg + piece.yawDegPerM * piece.lengthM) > MAX_YAW_DEG ||
+  pieceClearanceM(piece, arenaLengthM) < MIN_CLEARANCE_M;
 
-/** The times between passes at which the line has a join that no horse rides. */
-export function unrideableSecs(passes, phase, joins, arenaLengthM) {
-  const {line, pace} = phase;
-  const secs = [];
-  for (const {fromM, toM} of joins.filter(join => join.toM > join.fromM)) {
-    const sec = secAtM(pace, (fromM + toM) / 2);
+/** The times between passes at which a run has a join that no horse rides. */
+export function unrideableSecs(run, passes, joins) {
+  return joins.flatMap(({phase: {line, pace}, fromM, toM}) => {
+    const [fromSec, toSec] = [secAtM(pace, fromM), secAtM(pace, toM)];
+    const sec = (fromSec + toSec) / 2;
     const index = indexAt(passes, 'startSec', sec);
-    const isHurried = passes
-      .slice(Math.max(0, index - 1), index + 2)
-      .some(({route: {setting}}) => isOffPace(setting));
+    const near = passes.slice(Math.max(0, index - 1), index + 2);
     const first = indexAt(line, 'startM', fromM);
-    const holds = piece => isRideable(phase, piece, isHurried, arenaLengthM);
-    if (!line.slice(first, first + 2).every(holds)) {
-      const {startSec, endSec} = passes[index];
-      secs.push(minBy([startSec, endSec], at => Math.abs(at - sec)));
-    }
-  }
-  return secs;
+    const arcs = line.slice(first, first + 2);
+    const gentleDegPerM = near.some(pass => pass.holds.length)
+      ? GENTLE_DEG_PER_M / 3
+      : GENTLE_DEG_PER_M;
+    const isUnrideable =
+      arcs.some(arc => isMisshapen(arc, run.arenaLengthM)) ||
+      (arcs.some(
+        arc => Math.abs(arc.turnDegPerM + arc.yawDegPerM) > gentleDegPerM,
+      ) &&
+        !near.some(pass => isOffPace(pass.route.setting)) &&
+        turnsTooFast(run, fromSec, toSec));
+    const {startSec, endSec} = passes[index];
+    return isUnrideable
+      ? [minBy([startSec, endSec], at => Math.abs(at - sec))]
+      : [];
+  });
 }

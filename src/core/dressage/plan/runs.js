@@ -8,8 +8,11 @@ import {unrideableSecs} from './rideable';
 import {placeStation, planSpot} from './station';
 import {planTravel} from './travel';
 
-// The end of braking and the start of moving off belong to the halt.
+// The end of braking and the start of moving off belong to the stop.
 const HALT_EDGE_SEC = 0.5;
+// Turns and rein-back need their time, and lend it only to a very short line.
+const BUSY_EDGE_SEC = 0.3;
+const SHORT_LINE_SEC = 2;
 
 /** Splits a list before each item for which `startsGroup` holds. */
 export function splitBefore(items, startsGroup) {
@@ -23,11 +26,17 @@ export function splitBefore(items, startsGroup) {
   return groups;
 }
 
-function shareHaltEdges(passes) {
-  const edgeSec = ({route: {spot}, startSec, endSec}, neighbour) =>
-    spot && !spot.turnDeg && !spot.backM && !neighbour.route.spot
-      ? Math.min(HALT_EDGE_SEC, (endSec - startSec) / 4)
-      : 0;
+function edgeSec({route: {spot}, startSec, endSec}, neighbour) {
+  if (!spot || neighbour.route.spot) {
+    return 0;
+  }
+  const isShort = neighbour.endSec - neighbour.startSec <= SHORT_LINE_SEC;
+  const busySec = isShort ? BUSY_EDGE_SEC : 0;
+  const wantedSec = spot.turnDeg || spot.backM ? busySec : HALT_EDGE_SEC;
+  return Math.min(wantedSec, (endSec - startSec) / 4);
+}
+
+function shareStopEdges(passes) {
   passes.forEach((pass, index) => {
     const before = passes[index - 1];
     pass.moveFromSec = pass.startSec;
@@ -48,7 +57,7 @@ function planPhases(passes, arenaLengthM) {
     group => group[0].route.spot && placeStation(group, arenaLengthM),
   );
   const phases = [];
-  const fadeSecs = [];
+  const joins = [];
   // Headings run on through a run, so that nothing has to turn back by 360.
   let end = null;
   groups.forEach((group, index) => {
@@ -63,29 +72,25 @@ function planPhases(passes, arenaLengthM) {
       return;
     }
     const toStop = stations[index + 1]?.[0];
-    const {phase, joins} = planTravel(group, end, toStop, arenaLengthM);
+    const {phase, bridges} = planTravel(group, end, toStop, arenaLengthM);
     const phaseIndex = phases.push(phase) - 1;
     group.forEach(pass => (pass.phaseIndex = phaseIndex));
-    fadeSecs.push(...unrideableSecs(group, phase, joins, arenaLengthM));
+    joins.push(...bridges.map(bridge => ({...bridge, phase})));
     const last = phase.line[phase.line.length - 1];
     end = {headingDeg: last.headingDeg + last.turnDegPerM * last.lengthM};
   });
-  return {phases, fadeSecs: new Set(fadeSecs)};
+  return {phases, joins};
 }
 
 /** Usually one run; more where the horse has to fade past a join. */
 export function planRuns(passes, arenaLengthM) {
-  shareHaltEdges(passes);
-  const {phases, fadeSecs} = planPhases(passes, arenaLengthM);
-  const parts = splitBefore(passes, pass => fadeSecs.has(pass.startSec));
-  if (parts.length > 1) {
-    parts.slice(1).forEach(([pass]) => (pass.isTooTight = true));
-    return parts.flatMap(part => planRuns(part, arenaLengthM));
-  }
+  shareStopEdges(passes);
+  const {phases, joins} = planPhases(passes, arenaLengthM);
   const {endSec} = passes[passes.length - 1];
   const side = passes.find(pass => pass.route.rein)?.route.rein ?? 1;
   const {hooves, gaits} = planLegs(
     passes.flatMap(pass => pass.gaits),
+    phases,
     endSec,
     side,
   );
@@ -98,5 +103,11 @@ export function planRuns(passes, arenaLengthM) {
     gaits,
     ...planCarriage(passes, gaits),
   };
-  return [{run, passes}];
+  const fadeSecs = new Set(unrideableSecs(run, passes, joins));
+  const parts = splitBefore(passes, pass => fadeSecs.has(pass.startSec));
+  if (parts.length === 1) {
+    return [{run, passes}];
+  }
+  parts.slice(1).forEach(([pass]) => (pass.isTooTight = true));
+  return parts.flatMap(part => planRuns(part, arenaLengthM));
 }

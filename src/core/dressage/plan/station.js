@@ -1,28 +1,28 @@
 // Plans the work on one spot, between two stretches of travel.
 import {ARENA_WIDTH_M} from '../arena';
 import {advance} from '../geometry';
-import {RHYTHMS, SADDLE_TO_NOSE_M, SADDLE_TO_TAIL_M} from '../horse';
+import {RHYTHMS} from '../horse';
 import {fieldOf} from '../movements';
 import {isOffPace} from '../problems';
 import {alongSpot} from '../spot';
 import {planPace} from './pace';
 
+// Ahead of and behind the saddle; only the nose may reach over the low boards.
+const ROOM_M = 1.1;
 const TURN_SAMPLES = 16;
 const TURN_EASE_SEC = 0.8;
 const TURN_BEND_DEG = 20;
 const TURN_FLEXION_DEG = 14;
 
-/** Moves the whole station, so that no part of the horse meets the boards. */
+/** Moves the whole station, so that the horse stays clear of the boards. */
 export function placeStation(passes, arenaLengthM) {
   const points = passes.flatMap(({route: {spot}}) => {
     const samples = spot.turnDeg ? TURN_SAMPLES : 1;
-    // Standing, the head may reach over the low boards; turning, it may not.
-    const frontM = spot.turnDeg ? SADDLE_TO_NOSE_M : SADDLE_TO_TAIL_M;
     return Array.from({length: samples + 1}, (_, index) =>
       alongSpot(spot, index / samples),
     ).flatMap(at => [
-      advance(at, at.headingDeg, frontM),
-      advance(at, at.headingDeg, -SADDLE_TO_TAIL_M),
+      advance(at, at.headingDeg, ROOM_M),
+      advance(at, at.headingDeg, -ROOM_M),
     ]);
   });
   const inwardM = (axis, sizeM) => {
@@ -43,7 +43,7 @@ export function placeStation(passes, arenaLengthM) {
   }));
 }
 
-function legsOf({route, startSec, endSec}) {
+function legsOf({route, moveFromSec: startSec, moveToSec: endSec}) {
   const {setting, spot, leads} = route;
   const {step, movement, gait} = setting;
   const seconds = endSec - startSec;
@@ -75,7 +75,11 @@ function legsOf({route, startSec, endSec}) {
 }
 
 /** A turn on the forehand only flexes the poll; the others bend the body. */
-function holdOf({route: {spot, side}, startSec, endSec}) {
+function holdOf({
+  route: {spot, side},
+  moveFromSec: startSec,
+  moveToSec: endSec,
+}) {
   const easeSec = Math.min(TURN_EASE_SEC, (endSec - startSec) / 3);
   const bendDeg = spot.pivotM > 0 ? 0 : TURN_BEND_DEG;
   return {

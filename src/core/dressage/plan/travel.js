@@ -11,10 +11,13 @@ import {gaitsOf, paceSpansOf} from './changes';
 import {planLine} from './line';
 import {planPace, secAtM} from './pace';
 
+const HURRY = 1.1;
+const LETTER_LEEWAY_M = 0.4;
 const TAKE_UP_M = 2.8;
 const BEND_FIRST_M = 1;
 // Lateral work is established by the end of its first third.
 const TAKE_UP_SHARE = 0.32;
+const QUICKEST_TAKE_UP_SEC = 0.45;
 const PIVOTS_M = {hips: -SADDLE_TO_HIPS_M, shoulders: SADDLE_TO_SHOULDERS_M};
 const COUNTED_SECTIONS = {
   serpentine: 'loop',
@@ -48,14 +51,18 @@ function holdOf(pass, index, {pace, lengthM}) {
   const [from, to] = [pass.marks[index], pass.marks[index + 1]];
   const sec = atM => secAtM(pace, limit(atM, 0, lengthM));
   const [startSec, endSec] = [sec(from.atM), sec(to.atM)];
-  const latestSec = TAKE_UP_SHARE * (endSec - startSec);
+  const seconds = endSec - startSec;
+  const latestSec = Math.max(
+    TAKE_UP_SHARE * seconds,
+    Math.min(QUICKEST_TAKE_UP_SEC, seconds / 2),
+  );
   // A corner is ridden straight, but a figure's own turns are ridden in position.
   const onFigure = !pass.route.setting.movement.lateral;
   const inM = onFigure ? from.atM : from.afterM;
   const outM = onFigure ? to.atM : to.beforeM;
   const heldFromSec = Math.min(sec(inM + TAKE_UP_M), startSec + latestSec);
   const heldToSec = Math.max(sec(outM - TAKE_UP_M), endSec - latestSec);
-  const secPerM = (endSec - startSec) / (to.atM - from.atM);
+  const secPerM = seconds / (to.atM - from.atM);
   const inSec = Math.max(startSec, heldFromSec - 1.5 * TAKE_UP_M * secPerM);
   const outSec = Math.min(endSec, heldToSec + 1.5 * TAKE_UP_M * secPerM);
   const earlySec = BEND_FIRST_M * secPerM;
@@ -110,6 +117,23 @@ function countsOf({route, marks, repeat, startSec, endSec}, pace) {
   }));
 }
 
+/** Whole seconds hurry a short step, so its neighbours take a little of it. */
+function easeHurry({route, marks, moveFromSec, moveToSec}, isFirst, isLast) {
+  const [from, to] = [marks[0], marks[marks.length - 1]];
+  const unhurriedM = HURRY * route.setting.speedMps * (moveToSec - moveFromSec);
+  const giveM = limit(
+    (to.atM - from.atM - unhurriedM) / 2,
+    0,
+    Math.min(
+      LETTER_LEEWAY_M,
+      (marks[1].atM - from.atM) / 3,
+      (to.atM - marks[marks.length - 2].atM) / 3,
+    ),
+  );
+  from.atM += isFirst ? 0 : giveM;
+  to.atM -= isLast ? 0 : giveM;
+}
+
 /** Gives each pass its `marks`, `gaits`, `holds` and `counts`. */
 export function planTravel(passes, fromStop, toStop, arenaLengthM) {
   const sections = passes.flatMap(({route}) => {
@@ -123,12 +147,13 @@ export function planTravel(passes, fromStop, toStop, arenaLengthM) {
     arenaLengthM,
   );
   let first = 0;
-  const paceSpans = passes.map(pass => {
+  passes.forEach((pass, index) => {
     const {length} = pass.route.sections;
     pass.marks = marks.slice(first, first + length + 1);
     first += length;
-    return paceSpansOf(pass);
+    easeHurry(pass, index === 0, index === passes.length - 1);
   });
+  const paceSpans = passes.map(paceSpansOf);
   const phase = {
     startSec: passes[0].moveFromSec,
     line,
@@ -145,5 +170,5 @@ export function planTravel(passes, fromStop, toStop, arenaLengthM) {
       section.posture ? [holdOf(pass, at, phase)] : [],
     );
   });
-  return {phase, joins};
+  return {phase, bridges: joins.filter(join => join.toM > join.fromM)};
 }

@@ -10,6 +10,7 @@ const FLEXION_PER_BEND = 0.9;
 const CANTER_FLEXION_DEG = 5;
 const BODY_CLEARANCE_M = 0.2;
 
+/** The horse on its line, before any position is added. */
 function travelling(phase, sec) {
   'worklet';
   const {line} = phase;

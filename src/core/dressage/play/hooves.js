@@ -2,13 +2,14 @@
 // stanceSec, standSec}. Their places are not stored, as they follow from where
 // the body is at mid-stance, or at `standSec` for a hoof that stands in a halt.
 import {ARENA_WIDTH_M} from '../arena';
-import {advance, ease, limit, mix} from '../geometry';
+import {advance, distance, ease, limit, mix} from '../geometry';
 import {HOOVES_APART_M} from '../horse';
 import {bodyAt} from './body';
 import {indexAt, itemAt, progressAt} from './lookup';
 
 // The faster the horse, the sooner a leg runs out of reach and lifts.
 const MAX_STANCE_M = 1.5;
+const MAX_REACH_M = 1.1;
 const HOOF_CLEARANCE_M = 0.07;
 
 /** Where the hoof would be put down under this body. */
@@ -72,7 +73,7 @@ export function footfallOf(run, hoof, at) {
   };
 }
 
-export function hoofAt(run, hoof, sec) {
+export function hoofAt(run, body, hoof, sec) {
   'worklet';
   const rows = run.hooves[hoof];
   const at = beatAt(rows, sec);
@@ -89,11 +90,17 @@ export function hoofAt(run, hoof, sec) {
     1,
   );
   const share = ease(swing);
+  const lift = Math.sin(Math.PI * swing);
+  const flying = {x: mix(from.x, to.x, share), y: mix(from.y, to.y, share)};
+  // When the pace changes in mid-air, the leg stays with the body.
+  const end = hoof[1] === 'F' ? body.shoulders : body.hips;
+  const beyond = 1 - MAX_REACH_M / Math.max(MAX_REACH_M, distance(flying, end));
+  const pull = beyond * Math.min(1, 4 * lift);
   return {
-    x: mix(from.x, to.x, share),
-    y: mix(from.y, to.y, share),
+    x: mix(flying.x, end.x, pull),
+    y: mix(flying.y, end.y, pull),
     headingDeg: mix(from.headingDeg, to.headingDeg, share),
     down: false,
-    lift: Math.sin(Math.PI * swing),
+    lift,
   };
 }

@@ -12,8 +12,8 @@ const CHANGE_OF_MOVEMENT = {
 };
 const CURVED = /circle|eight|serpentine/;
 const CHANGES_REIN = /eight|serpentine/;
-// Room to come back to walk or trot and strike off again.
-const MIN_CHANGE_M = 10;
+// Time to come back to walk or trot and strike off again.
+const MIN_CHANGE_SEC = 2.5;
 
 export function reinsOf(setting, {sections, start, end}) {
   const {movement, from, to, arena, travelDeg, rein} = setting;
@@ -93,7 +93,9 @@ export function leadsOf(setting, course, startRein) {
 /** Whether the line has room for the changes that the step asks for. */
 export function changesFit({step, lengthM, speedMps}, change) {
   if (change !== 'tempi') {
-    return !change || change === 'flying' || lengthM >= MIN_CHANGE_M;
+    return (
+      !change || change === 'flying' || lengthM / speedMps >= MIN_CHANGE_SEC
+    );
   }
   const strides = (fieldOf(step, 'count') - 1) * fieldOf(step, 'everyStrides');
   return (strides + 2) * RHYTHMS.canter.strideSec <= lengthM / speedMps;

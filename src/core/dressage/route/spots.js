@@ -1,7 +1,7 @@
 // Halts, rein-back, piaffe and turns, as shapes (see lines.js) that give a
 // `spot` in place of sections.
 import {inwardDeg} from '../arena';
-import {advance, limit, wrapDeg} from '../geometry';
+import {advance, wrapDeg} from '../geometry';
 import {
   SADDLE_TO_HIPS_M,
   SADDLE_TO_SHOULDERS_M,
@@ -13,9 +13,10 @@ import {alongSpot, standingAt} from '../spot';
 import {ABOUT_TURN_DEG, reinAtWall, squareDeg, turnSizeDeg} from './rein';
 
 const TURN_LEEWAY_DEG = 45;
+const PART_TURN_DEG = 30;
 const MAX_PIROUETTE_DIAMETER_M = 5;
 // The hind legs carry on a little into a half turn, so it ends near its letter.
-const HALF_TURN_CREEP_M = 0.5;
+const HALF_TURN_CREEP_M = 0.35;
 // A wider working half-pirouette starts off the line, so as not to end far off.
 const MAX_END_OFFSET_M = 2.4;
 
@@ -29,13 +30,15 @@ function facingDeg({movement, from, arena, headingDeg, aheadDeg}) {
   }
   if (inward !== null && turnSizeDeg(headingDeg, inward) > 90.01) {
     const ahead = aheadDeg();
-    const goesOn =
-      ahead === null
-        ? turnSizeDeg(headingDeg, inward) < 150
-        : turnSizeDeg(headingDeg, ahead) <= ABOUT_TURN_DEG;
     const rein =
       reinAtWall(from, headingDeg, arena) ||
       reinAtWall(from, ahead ?? inward, arena);
+    const leadsOn = fromDeg => turnSizeDeg(fromDeg, ahead) <= ABOUT_TURN_DEG;
+    const isSlanting = turnSizeDeg(headingDeg, inward) < 150;
+    const goesOn =
+      ahead === null
+        ? isSlanting
+        : leadsOn(headingDeg) || (isSlanting && leadsOn(inward - rein * 90));
     if (goesOn && rein && movement.turnDeg !== 180) {
       return inward - rein * 90;
     }
@@ -52,10 +55,10 @@ function turn({step, movement, standing, aheadDeg}, start, side) {
   const usualDeg = side * movement.turnDeg;
   const endDeg = start.headingDeg + usualDeg;
   const offDeg = wrapDeg((aheadDeg() ?? endDeg) - endDeg);
-  const extraDeg =
-    Math.abs(offDeg) > 179
-      ? 0
-      : limit(offDeg, -TURN_LEEWAY_DEG, TURN_LEEWAY_DEG);
+  // When the line is out of reach, the horse finishes the turn as it moves off.
+  const beyondDeg =
+    Math.abs(offDeg) > 179 ? 0 : Math.sign(offDeg) * PART_TURN_DEG;
+  const extraDeg = Math.abs(offDeg) <= TURN_LEEWAY_DEG ? offDeg : beyondDeg;
   const onForehand = movement.key === 'turn-on-forehand';
   const isHalf = movement.turnDeg === 180;
   const outM = isHalf && !standing ? diameterM - MAX_END_OFFSET_M : 0;
