@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {radius, space, stageColours} from '../../constants/theme';
+import {useLoopSec} from '../../hooks/useLoopSec';
+import {AppText} from '../AppText';
+import {lateralFigures} from '../simulation';
+import {LoopingHorse} from './LoopingHorse';
+
+const FIGURES_PX = 44;
+// A horse at its widest, with the wall beside it.
+const ACROSS_M = 2.5;
+const ALONG_M = 3.7;
+
+/** One of two horses side by side, over its measures. */
+export const HalfStage = ({demonstration, phase, size, label, testID}) => {
+  const {t} = useTranslation();
+  const sec = useLoopSec(demonstration, phase);
+  const {widthPx} = size;
+  const heightPx = size.heightPx - FIGURES_PX;
+  return (
+    <View testID={testID} style={styles.half}>
+      <LoopingHorse
+        {...{demonstration, sec, label}}
+        size={{widthPx, heightPx}}
+        alongM={Math.max(ALONG_M, (ACROSS_M * heightPx) / widthPx)}
+        dropM={0.05}
+      />
+      <View style={[styles.figures, {width: widthPx}]}>
+        {Object.entries(lateralFigures(demonstration.measures, t)).map(
+          ([name, value]) => (
+            <View key={name} accessible style={styles.figure}>
+              <AppText variant="label" numberOfLines={1} style={styles.label}>
+                {t(`simulation.${name}`)}
+              </AppText>
+              <AppText
+                variant="control"
+                numberOfLines={1}
+                testID={`lateral-${name}`}>
+                {value}
+              </AppText>
+            </View>
+          ),
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  half: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: stageColours.control,
+  },
+  figures: {
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: FIGURES_PX,
+    paddingHorizontal: space.xs,
+  },
+  figure: {flexShrink: 1, alignItems: 'center'},
+  label: {fontSize: 10, letterSpacing: 0},
+});

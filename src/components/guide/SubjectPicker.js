@@ -1,0 +1,54 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SIDES} from '../../constants/enumerations';
+import {TOPIC_KEYS} from '../../core/guide';
+import {movementName} from '../../core/routines';
+import {Chip} from '../Chip';
+import {ChipGroup} from '../ChipGroup';
+import {Sheet} from '../Sheet';
+import {Choice} from './Choice';
+
+/** Names one horse's movement and side, and opens a sheet to change them. */
+export const SubjectPicker = ({label, subject, onChange}) => {
+  const {t} = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const {key, side} = subject;
+  const name = movementName(key, side, t);
+  const choose = next => {
+    setIsOpen(false);
+    onChange({...subject, ...next});
+  };
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={ChevronDown}
+        label={t('common.labelled', {label, value: name})}
+        text={name}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet label={label} title={name} onClose={() => setIsOpen(false)}>
+          <Choice
+            label={t('guide.side')}
+            hideLabel={false}
+            values={SIDES}
+            names="guide.sides"
+            value={side}
+            onChange={next => onChange({key, side: next})}
+          />
+          <ChipGroup
+            label={t('guide.movement')}
+            options={TOPIC_KEYS.map(value => ({
+              value,
+              label: movementName(value, null, t),
+            }))}
+            value={key}
+            onChange={next => choose({key: next})}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,4 @@
+export {Choice} from './Choice';
+export {CompareTab} from './CompareTab';
+export {ExercisesTab} from './ExercisesTab';
+export {LearnTab} from './LearnTab';

@@ -1,0 +1,142 @@
+import {fonts} from '../../constants/theme';
+import {drawHorse} from '../drawing';
+import {pair} from '../drawing/paths';
+import {backJoint, beside, horseSkeleton, joint} from '../drawing/skeleton';
+import {RAD_PER_DEG} from '../dressage/geometry';
+import {OTHER_SIDE, insideOf, topicOf} from './topics';
+
+/** In the order in which a rider gives them. A mark's number is its place here. */
+export const AIDS = [
+  'weight',
+  'insideLeg',
+  'outsideLeg',
+  'insideRein',
+  'outsideRein',
+  'eyes',
+];
+
+const GIRTH_FROM_HIPS_MM = 900;
+const BADGE_MM = 135;
+const OUTLINE_MM = 36;
+const DIMMED = 0.22;
+
+export const sideOfAid = (aid, subject) =>
+  aid.startsWith('outside') ? OTHER_SIDE[insideOf(subject)] : insideOf(subject);
+
+const through = (...points) =>
+  `M${points.map(({x, y}) => pair(x, y)).join('L')}`;
+
+// A mark is `strokes` of [path, width] and the place of its `badge`. `left` is 1 or -1.
+function legMark(skeleton, left, {asks, backMm}) {
+  const at = backJoint(skeleton, GIRTH_FROM_HIPS_MM - backMm);
+  const out = (aheadMm, outMm) => beside(at, aheadMm, outMm * left);
+  const arrow =
+    through(out(0, 800), out(0, 500)) +
+    through(out(85, 590), out(0, 495), out(-85, 590));
+  return {
+    strokes: [
+      asks ? [arrow, 46] : [through(out(0, 800), out(0, 400)), 12],
+      [through(out(105, 385), out(-105, 385)), 80],
+    ],
+    badge: out(0, 900),
+  };
+}
+
+function reinMark(skeleton, left, reinPath) {
+  const out = outMm => beside(skeleton.neck[1], 60, outMm * left);
+  return {
+    strokes: [
+      [through(out(150), out(560)), 12],
+      [reinPath, 28],
+    ],
+    badge: out(620),
+  };
+}
+
+function weightMark({saddle}, left) {
+  const seatBone = beside(saddle, -105, 115 * left);
+  const badge = beside(saddle, -560, 800 * left);
+  return {
+    strokes: [
+      [through(seatBone, badge), 12],
+      [through(seatBone, beside(saddle, -106, 115 * left)), 150],
+    ],
+    badge,
+  };
+}
+
+function eyesMark({place}, pose) {
+  const gaze = joint(0, 0, (pose.travelDeg - place.headingDeg) * RAD_PER_DEG);
+  const dots = [];
+  for (let aheadMm = 250; aheadMm < 1850; aheadMm += 130) {
+    dots.push(through(beside(gaze, aheadMm, 0), beside(gaze, aheadMm + 1, 0)));
+  }
+  return {strokes: [[dots.join(''), 34]], badge: beside(gaze, 1980, 0)};
+}
+
+/** Each aid's mark, in the horse's own frame: millimetres from the saddle, nose up. */
+export function aidMarks(demonstration) {
+  const {key, pose} = demonstration;
+  const skeleton = horseSkeleton(pose);
+  const inside = insideOf(demonstration) === 'left' ? 1 : -1;
+  const [rightRein, leftRein] = drawHorse(pose, 'full').paths.reins.match(
+    /M[^M]+/g,
+  );
+  const rein = left =>
+    reinMark(skeleton, left, left > 0 ? leftRein : rightRein);
+  const {legs} = topicOf(key);
+  return {
+    weight: weightMark(skeleton, inside),
+    insideLeg: legMark(skeleton, inside, legs.insideLeg),
+    outsideLeg: legMark(skeleton, -inside, legs.outsideLeg),
+    insideRein: rein(inside),
+    outsideRein: rein(-inside),
+    eyes: eyesMark(skeleton, pose),
+  };
+}
+
+/** The marks as shapes. If an aid is `chosen`, the others fade. */
+export function aidShapes(demonstration, palette, chosen) {
+  const marks = aidMarks(demonstration);
+  // Undoes the horse's own turn, so that the numbers stand upright.
+  const uprightDeg = horseSkeleton(demonstration.pose).place.headingDeg - 90;
+  const painted =
+    (stroke, extraMm) =>
+    ([d, widthMm]) => ({
+      type: 'path',
+      d,
+      fill: 'none',
+      stroke,
+      strokeWidth: widthMm + extraMm,
+      strokeLinecap: 'round',
+      strokeLinejoin: 'round',
+    });
+  return AIDS.map((aid, index) => {
+    const {strokes, badge} = marks[aid];
+    return {
+      type: 'group',
+      testID: `aid-${aid}`,
+      opacity: !chosen || chosen === aid ? 1 : DIMMED,
+      shapes: [
+        ...strokes.map(painted(palette.ground, OUTLINE_MM)),
+        ...strokes.map(painted(palette.marking, 0)),
+        {
+          type: 'group',
+          transform: `translate(${pair(badge.x, badge.y)}) rotate(${Math.round(uprightDeg)})`,
+          shapes: [
+            {type: 'circle', r: BADGE_MM, fill: palette.marking},
+            {
+              type: 'text',
+              text: String(index + 1),
+              y: 60,
+              fill: palette.ground,
+              fontFamily: fonts.bold,
+              fontSize: 168,
+              textAnchor: 'middle',
+            },
+          ],
+        },
+      ],
+    };
+  });
+}

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {builtInRoutine} from '../core/guide';
+import {addCopy} from '../stores/libraryStore';
+import {showToast} from '../stores/toastStore';
+import {useOpenEditor} from './useOpenEditor';
+
+/** Plays a built-in exercise, or copies it into the Library, by its key. */
+export const useExerciseActions = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
+  return {
+    play: key =>
+      navigation.navigate('Simulation', {routine: builtInRoutine(key, t)}),
+    copy: key => {
+      const id = addCopy(builtInRoutine(key, t));
+      showToast(t('guide.copied'), {
+        label: t('guide.open'),
+        onPress: () => openEditor({kind: 'routine', id}),
+      });
+    },
+  };
+};
