@@ -25,7 +25,7 @@ export const AboutStage = ({demonstration, phase, size}) => {
       <LateralCard
         {...{ride, sec, size}}
         stepIndex={0}
-        playing={false}
+        playing
         style={[styles.card, isLeftHalf ? styles.left : styles.right]}
       />
       <HoofLegend style={styles.legend} />

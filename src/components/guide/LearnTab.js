@@ -110,7 +110,7 @@ export const LearnTab = ({
       header={header}
       toolbar={toolbar}
       renderStage={size => (
-        <Stage {...{demonstration, size, chosen, fault}} phase={loop.phase} />
+        <Stage key={demonstration.id} {...{demonstration, size, chosen, fault}} phase={loop.phase} />
       )}>
       <Words {...{demonstration, chosen, onChoose, fault, onFault}} />
     </GuidePage>

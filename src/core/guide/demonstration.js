@@ -5,6 +5,8 @@ import {insideOf, topicOf} from './topics';
 // Long enough for two strides of the slowest gait.
 const LOOK_BACK_SEC = 3;
 
+const idOf = ({key, side, gait, fault}) => [key, side, gait, fault].join();
+
 function plan({key, side, gait, fault}) {
   const {lines, faults} = topicOf(key);
   const [from, to] = lines[side];
@@ -20,6 +22,7 @@ function plan({key, side, gait, fault}) {
     .filter(print => print.hoof === hoof)
     .slice(-2);
   return {
+    id: idOf({key, side, gait, fault}),
     key,
     side,
     gait,
@@ -37,6 +40,4 @@ function plan({key, side, gait, fault}) {
  * One stride from the middle of a movement, ridden well or with a `fault`. It ends as it
  * began, `repeatM` further on, so it can be looped. There are few, so each is planned once.
  */
-export const demonstrate = memoize(plan, ({key, side, gait, fault}) =>
-  [key, side, gait, fault].join(),
-);
+export const demonstrate = memoize(plan, idOf);
