@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
+import {arenaSize} from '../../core/dressage';
 import {movementName} from '../../core/routines';
 import {useLoopSec} from '../../hooks/useLoopSec';
-import {HoofLegend} from '../simulation';
-import {LateralCard} from '../simulation/LateralCard';
+import {LateralCard} from '../simulation';
 import {LoopingHorse} from './LoopingHorse';
+
+// Away from the card.
+const SHIFT_PX = 16;
 
 /** The horse with its hoof lines, its measures and the judge's view of its legs. */
 export const AboutStage = ({demonstration, phase, size}) => {
@@ -13,13 +16,13 @@ export const AboutStage = ({demonstration, phase, size}) => {
   const {key, side, ride, pose} = demonstration;
   const sec = useLoopSec(demonstration, phase);
   // The card stands behind the wall, if there is one, and else where the horse is heading.
-  const isLeftHalf = pose.x < 10;
+  const isLeftHalf = pose.x < arenaSize(ride.arena).widthM / 2;
   return (
     <View>
       <LoopingHorse
         {...{demonstration, sec, size}}
         alongM={4.3}
-        dropM={0.05}
+        shiftPx={isLeftHalf ? SHIFT_PX : -SHIFT_PX}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />
       <LateralCard
@@ -28,7 +31,6 @@ export const AboutStage = ({demonstration, phase, size}) => {
         playing
         style={[styles.card, isLeftHalf ? styles.left : styles.right]}
       />
-      <HoofLegend style={styles.legend} />
     </View>
   );
 };
@@ -37,5 +39,4 @@ const styles = StyleSheet.create({
   card: {position: 'absolute', top: space.sm},
   left: {left: space.lg},
   right: {right: space.lg},
-  legend: {position: 'absolute', bottom: space.sm, alignSelf: 'center'},
 });

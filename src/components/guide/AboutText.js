@@ -1,8 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../constants/theme';
 import {LATERAL_EXERCISES} from '../../core/guide';
 import {useExerciseActions} from '../../hooks/useExerciseActions';
+import {AppText} from '../AppText';
 import {ListRow} from '../ListRow';
+import {HoofLegend} from '../simulation';
 import {FactTable} from './FactTable';
 import {Passage} from './Passage';
 import {Points} from './Points';
@@ -19,6 +23,12 @@ export const AboutText = ({demonstration: {key, gait}}) => {
   );
   return (
     <>
+      <View style={styles.key}>
+        <HoofLegend />
+        <AppText variant="caption" tone="muted">
+          {t('guide.key')}
+        </AppText>
+      </View>
       {passage('purpose')}
       <FactTable keys={[key]} gait={gait} />
       <Passage heading={t('guide.headings.ready')}>
@@ -46,3 +56,5 @@ export const AboutText = ({demonstration: {key, gait}}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({key: {gap: space.sm}});

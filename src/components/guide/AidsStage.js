@@ -24,8 +24,7 @@ export const AidsStage = ({demonstration, phase, size, chosen}) => {
     <View>
       <LoopingHorse
         {...{demonstration, sec, size, overlay}}
-        alongM={3.7}
-        dropM={0.1}
+        alongM={3.55}
         showsLine={false}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />

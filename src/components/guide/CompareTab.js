@@ -7,7 +7,7 @@ import {
 } from '../../core/guide';
 import {movementName} from '../../core/routines';
 import {useStrideLoop} from '../../hooks/useStrideLoop';
-import {ChipStrip} from './ChipStrip';
+import {TopicStrip} from './TopicStrip';
 import {Choice} from './Choice';
 import {FactTable} from './FactTable';
 import {GuidePage} from './GuidePage';
@@ -56,7 +56,7 @@ export const CompareTab = ({
   return (
     <GuidePage
       header={
-        <ChipStrip
+        <TopicStrip
           label={t('guide.headings.confused')}
           options={confusions.map(each => ({
             value: each.id,

@@ -14,8 +14,6 @@ import {Button} from '../Button';
 import {Card} from '../Card';
 import {Drawing} from '../arena';
 
-const DIAGRAM_PX = 150;
-
 export const ExerciseCard = memo(({exerciseKey, widthPx}) => {
   const {t} = useTranslation();
   const {play, copy} = useExerciseActions();
@@ -23,13 +21,8 @@ export const ExerciseCard = memo(({exerciseKey, widthPx}) => {
     () => builtInRoutine(exerciseKey, t),
     [exerciseKey, t],
   );
-  const shapes = useMemo(
-    () =>
-      exerciseDiagram(routine, {
-        widthPx,
-        heightPx: DIAGRAM_PX,
-        palette: palettes.stage,
-      }),
+  const diagram = useMemo(
+    () => exerciseDiagram(routine, widthPx, palettes.stage),
     [routine, widthPx],
   );
   const {title, description, level, arena, totalSec} = routine;
@@ -48,12 +41,7 @@ export const ExerciseCard = memo(({exerciseKey, widthPx}) => {
             {title}
           </AppText>
         </View>
-        <Drawing
-          shapes={shapes}
-          widthPx={widthPx}
-          heightPx={DIAGRAM_PX}
-          style={styles.diagram}
-        />
+        <Drawing {...diagram} style={styles.diagram} />
         <AppText tone="muted">{description}</AppText>
         <View style={styles.actions}>
           <Button

@@ -8,7 +8,7 @@ import {space, stageColours} from '../../constants/theme';
 import {useSize} from '../../hooks/useSize';
 import {AppText} from '../AppText';
 
-const STAGE_PX = {min: 250, max: 440, shareOfPage: 0.41};
+const STAGE_PX = {min: 276, max: 440, shareOfPage: 0.43};
 // On a shorter page, a pinned stage would leave no room to read.
 const PINS_FROM_PX = 520;
 
@@ -62,7 +62,7 @@ export const GuidePage = ({ref, header, renderStage, toolbar, children}) => {
 
 const styles = StyleSheet.create({
   page: {flex: 1, marginTop: space.xs},
-  header: {gap: space.md, paddingTop: space.xs, paddingBottom: space.md},
+  header: {gap: space.md, paddingBottom: space.md},
   pinned: {backgroundColor: stageColours.ground},
   toolbar: {
     flexDirection: 'row',
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  text: {gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.sm},
+  text: {gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xs},
 });

@@ -23,7 +23,6 @@ export const HalfStage = ({demonstration, phase, size, label, testID}) => {
         {...{demonstration, sec, label}}
         size={{widthPx, heightPx}}
         alongM={Math.max(ALONG_M, (ACROSS_M * heightPx) / widthPx)}
-        dropM={0.05}
       />
       <View style={[styles.figures, {width: widthPx}]}>
         {Object.entries(lateralFigures(demonstration.measures, t)).map(

@@ -11,7 +11,7 @@ import {AboutStage} from './AboutStage';
 import {AboutText} from './AboutText';
 import {AidList} from './AidList';
 import {AidsStage} from './AidsStage';
-import {ChipStrip} from './ChipStrip';
+import {TopicStrip} from './TopicStrip';
 import {Choice} from './Choice';
 import {FaultText} from './FaultText';
 import {FaultsStage} from './FaultsStage';
@@ -53,7 +53,7 @@ export const LearnTab = ({
 
   const header = (
     <>
-      <ChipStrip
+      <TopicStrip
         label={t('guide.movement')}
         options={TOPIC_KEYS.map(value => ({
           value,
@@ -110,7 +110,11 @@ export const LearnTab = ({
       header={header}
       toolbar={toolbar}
       renderStage={size => (
-        <Stage key={demonstration.id} {...{demonstration, size, chosen, fault}} phase={loop.phase} />
+        <Stage
+          key={demonstration.id}
+          {...{demonstration, size, chosen, fault}}
+          phase={loop.phase}
+        />
       )}>
       <Words {...{demonstration, chosen, onChoose, fault, onFault}} />
     </GuidePage>

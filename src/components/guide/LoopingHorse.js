@@ -2,17 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {CloseUp} from '../simulation';
 
 // The camera hangs behind the saddle, and a horse has more in front of that than behind.
-const DROP_M = 0.25;
+const DROP_M = 0.17;
 
 /** A demonstration's close-up, showing `alongM` of ground from top to bottom. */
-export const LoopingHorse = ({
-  demonstration,
-  label,
-  size,
-  alongM,
-  dropM = DROP_M,
-  ...rest
-}) => {
+export const LoopingHorse = ({demonstration, label, size, alongM, ...rest}) => {
   const {widthPx, heightPx} = size;
   const pxPerM = heightPx / alongM;
   return (
@@ -25,7 +18,7 @@ export const LoopingHorse = ({
         ride={demonstration.ride}
         repeatM={demonstration.repeatM}
         widthPx={widthPx}
-        heightPx={Math.round(heightPx + 2 * dropM * pxPerM)}
+        heightPx={Math.round(heightPx + 2 * DROP_M * pxPerM)}
         pxPerM={pxPerM}
         showsLetter={false}
         {...rest}

@@ -10,7 +10,8 @@ export const PairStage = ({horses, phase, size}) => {
       {horses.map(({demonstration, label, heading}, index) => (
         <View key={index} style={[styles.column, {width: widthPx}]}>
           {heading}
-          <HalfStage key={demonstration.id}
+          <HalfStage
+            key={demonstration.id}
             {...{demonstration, phase, label}}
             size={{widthPx, heightPx: size.heightPx}}
             testID={`horse-${index + 1}`}

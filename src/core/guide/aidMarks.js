@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {fonts} from '../../constants/theme';
 import {drawHorse} from '../drawing';
 import {pair} from '../drawing/paths';
@@ -16,8 +17,9 @@ export const AIDS = [
 ];
 
 const GIRTH_FROM_HIPS_MM = 900;
+const GAZE_MM = 1480;
 const BADGE_MM = 135;
-const OUTLINE_MM = 36;
+const OUTLINE_MM = 22;
 const DIMMED = 0.22;
 
 export const sideOfAid = (aid, subject) =>
@@ -28,17 +30,21 @@ const through = (...points) =>
 
 // A mark is `strokes` of [path, width] and the place of its `badge`. `left` is 1 or -1.
 function legMark(skeleton, left, {asks, backMm}) {
+  const girth = backJoint(skeleton, GIRTH_FROM_HIPS_MM);
   const at = backJoint(skeleton, GIRTH_FROM_HIPS_MM - backMm);
   const out = (aheadMm, outMm) => beside(at, aheadMm, outMm * left);
   const arrow =
-    through(out(0, 800), out(0, 500)) +
-    through(out(85, 590), out(0, 495), out(-85, 590));
+    through(out(0, 850), out(0, 520)) +
+    through(out(85, 610), out(0, 515), out(-85, 610));
   return {
     strokes: [
-      asks ? [arrow, 46] : [through(out(0, 800), out(0, 400)), 12],
-      [through(out(105, 385), out(-105, 385)), 80],
+      asks ? [arrow, 46] : [through(out(0, 850), out(0, 400)), 12],
+      // A leg that is drawn back trails a line from the girth, to show how far.
+      [through(beside(girth, 0, 400 * left), out(0, 400)), 14],
+      [through(beside(girth, 0, 340 * left), beside(girth, 0, 460 * left)), 14],
+      [through(out(75, 400), out(-75, 400)), 84],
     ],
-    badge: out(0, 900),
+    badge: out(0, 960),
   };
 }
 
@@ -46,16 +52,16 @@ function reinMark(skeleton, left, reinPath) {
   const out = outMm => beside(skeleton.neck[1], 60, outMm * left);
   return {
     strokes: [
-      [through(out(150), out(560)), 12],
-      [reinPath, 28],
+      [through(out(150), out(700)), 12],
+      [reinPath, 20],
     ],
-    badge: out(620),
+    badge: out(720),
   };
 }
 
 function weightMark({saddle}, left) {
   const seatBone = beside(saddle, -105, 115 * left);
-  const badge = beside(saddle, -560, 800 * left);
+  const badge = beside(saddle, -720, 800 * left);
   return {
     strokes: [
       [through(seatBone, badge), 12],
@@ -65,13 +71,25 @@ function weightMark({saddle}, left) {
   };
 }
 
-function eyesMark({place}, pose) {
-  const gaze = joint(0, 0, (pose.travelDeg - place.headingDeg) * RAD_PER_DEG);
-  const dots = [];
-  for (let aheadMm = 250; aheadMm < 1850; aheadMm += 130) {
-    dots.push(through(beside(gaze, aheadMm, 0), beside(gaze, aheadMm + 1, 0)));
-  }
-  return {strokes: [[dots.join(''), 34]], badge: beside(gaze, 1980, 0)};
+function eyesMark({place, saddle}, left, travelDeg) {
+  const gaze = joint(0, 0, (travelDeg - place.headingDeg) * RAD_PER_DEG);
+  const ahead = (aheadMm, leftMm = 0) => beside(gaze, aheadMm, leftMm);
+  const dashes = range(230, GAZE_MM, 150).map(mm =>
+    through(ahead(mm), ahead(mm + 50)),
+  );
+  const tip = through(
+    ahead(GAZE_MM - 40, 70),
+    ahead(GAZE_MM + 50),
+    ahead(GAZE_MM - 40, -70),
+  );
+  const badge = beside(saddle, -720, 800 * left);
+  return {
+    strokes: [
+      [through(beside(saddle, -40, 70 * left), badge), 12],
+      [dashes.join('') + tip, 26],
+    ],
+    badge,
+  };
 }
 
 /** Each aid's mark, in the horse's own frame: millimetres from the saddle, nose up. */
@@ -91,7 +109,7 @@ export function aidMarks(demonstration) {
     outsideLeg: legMark(skeleton, -inside, legs.outsideLeg),
     insideRein: rein(inside),
     outsideRein: rein(-inside),
-    eyes: eyesMark(skeleton, pose),
+    eyes: eyesMark(skeleton, -inside, pose.travelDeg),
   };
 }
 

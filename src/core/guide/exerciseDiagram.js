@@ -1,15 +1,21 @@
-import {planRide, riddenLine} from '../dressage';
+import {arenaSize, planRide, riddenLine} from '../dressage';
 import {arenaDiagram, fitArena, ghostPoses} from '../drawing';
 
-const HORSE_PX = 34;
+const HORSE_PX = 36;
+const LETTERS_PX = 42;
+const MAX_ACROSS_PX = 200;
 
 /** An exercise's first rein, with horses along its lateral work. The second rein mirrors it. */
-export function exerciseDiagram(routine, {widthPx, heightPx, palette}) {
+export function exerciseDiagram(routine, widthPx, palette) {
   const {arena} = routine;
   const ride = planRide({
     ...routine,
     steps: routine.steps.slice(0, routine.steps.length / 2),
   });
+  const {widthM, lengthM} = arenaSize(arena);
+  const heightPx =
+    LETTERS_PX +
+    Math.min(((widthPx - LETTERS_PX) * widthM) / lengthM, MAX_ACROSS_PX);
   const layout = fitArena({
     arena,
     widthPx,
@@ -19,17 +25,18 @@ export function exerciseDiagram(routine, {widthPx, heightPx, palette}) {
     horsePx: HORSE_PX,
   });
   const apartM = (1.15 * HORSE_PX) / layout.projection.pxPerM;
-  return arenaDiagram({
+  const shapes = arenaDiagram({
     layout,
     palette,
-    lines: ride.steps.map(({gait}, index) => ({
+    lines: ride.steps.map(({gait, lateral}, index) => ({
       points: riddenLine(ride, index),
       gait,
-      widthPx: 1.5,
-      opacity: 0.7,
+      widthPx: lateral ? 2 : 1.5,
+      opacity: lateral ? 1 : 0.55,
     })),
     horses: ride.steps
       .flatMap((_, index) => ghostPoses(ride, index, apartM))
       .map(pose => ({pose})),
   });
+  return {shapes, widthPx, heightPx};
 }

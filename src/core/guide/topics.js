@@ -38,7 +38,7 @@ const TOPICS = {
     },
     legs: INSIDE_LEG_ASKS,
     faults: {
-      neckOnly: posture(4, 0, 55),
+      neckOnly: posture(3, 0, 66),
       noBend: posture(31, 30, 8),
       tooMuchAngle: posture(58, 42, 6),
     },
