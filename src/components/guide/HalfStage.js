@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
+import {lateralFigures} from '../../core/guide';
 import {useLoopSec} from '../../hooks/useLoopSec';
 import {AppText} from '../AppText';
-import {lateralFigures} from '../simulation';
 import {LoopingHorse} from './LoopingHorse';
 
 const FIGURES_PX = 44;

@@ -4,7 +4,8 @@ import {drawHorse} from '../drawing';
 import {pair} from '../drawing/paths';
 import {backJoint, beside, horseSkeleton, joint} from '../drawing/skeleton';
 import {RAD_PER_DEG} from '../dressage/geometry';
-import {OTHER_SIDE, insideOf, topicOf} from './topics';
+import {otherSide} from '../routines';
+import {insideOf, topicOf} from './topics';
 
 /** In the order in which a rider gives them. A mark's number is its place here. */
 export const AIDS = [
@@ -23,7 +24,7 @@ const OUTLINE_MM = 22;
 const DIMMED = 0.22;
 
 export const sideOfAid = (aid, subject) =>
-  aid.startsWith('outside') ? OTHER_SIDE[insideOf(subject)] : insideOf(subject);
+  aid.startsWith('outside') ? otherSide(insideOf(subject)) : insideOf(subject);
 
 const through = (...points) =>
   `M${points.map(({x, y}) => pair(x, y)).join('L')}`;

@@ -28,6 +28,8 @@ function plan({key, side, gait, fault}) {
     gait,
     step,
     ride,
+    // Away from the wall, or the way the horse is heading.
+    openSide: ride.steps[0].rein ?? side,
     startSec: first.landedSec,
     strideSec: next.landedSec - first.landedSec,
     repeatM: {x: next.x - first.x, y: next.y - first.y},

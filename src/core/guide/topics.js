@@ -1,5 +1,6 @@
 import {MOVING_GAITS} from '../../constants/enumerations';
 import {movementOf} from '../dressage';
+import {otherSide} from '../routines';
 
 // A fault is a posture: degrees to the line of travel, positive towards the inside.
 const posture = (shouldersDeg, hipsDeg, flexionDeg) => ({
@@ -101,7 +102,6 @@ const TOPICS = {
 };
 
 export const TOPIC_KEYS = Object.keys(TOPICS);
-export const OTHER_SIDE = {left: 'right', right: 'left'};
 
 export const topicOf = key => TOPICS[key];
 
@@ -113,7 +113,7 @@ export const topicKeyFor = movementKey => {
 
 /** A leg-yield is named for the way it travels, and flexed the other way. */
 export const insideOf = ({key, side}) =>
-  key === 'leg-yield' ? OTHER_SIDE[side] : side;
+  key === 'leg-yield' ? otherSide(side) : side;
 
 /** The gaits in which all these movements are ridden, and the one of them to show. */
 export function gaitsFor(keys, wanted) {
@@ -140,7 +140,7 @@ export const confusedPairs = side =>
     id: `${first}_${second}`,
     pair: [
       {key: first, side},
-      {key: second, side: mirrored ? OTHER_SIDE[side] : side},
+      {key: second, side: mirrored ? otherSide(side) : side},
     ],
   }));
 
@@ -161,6 +161,6 @@ export function pairFor(subject) {
   const key = keys.find(each => each !== subject.key);
   return [
     subject,
-    {key, side: mirrored ? OTHER_SIDE[subject.side] : subject.side},
+    {key, side: mirrored ? otherSide(subject.side) : subject.side},
   ];
 }
