@@ -15,10 +15,7 @@ const horse = (demonstration, label, Icon, color) => ({
   heading: (
     <View aria-hidden style={styles.heading}>
       <Icon size={16} strokeWidth={3} color={color} />
-      <AppText
-        variant="control"
-        numberOfLines={1}
-        style={[styles.name, {color}]}>
+      <AppText variant="control" style={[styles.name, {color}]}>
         {label}
       </AppText>
     </View>

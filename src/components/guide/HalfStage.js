@@ -8,7 +8,7 @@ import {LoopingHorse} from './LoopingHorse';
 
 const FIGURES_PX = 44;
 // A horse at its widest, with the wall beside it.
-const ACROSS_M = 2.5;
+const ACROSS_M = 2.75;
 const ALONG_M = 3.7;
 
 /** One of two horses side by side, over its measures. */

@@ -41,7 +41,7 @@ const TOPICS = {
     faults: {
       neckOnly: posture(3, 0, 66),
       noBend: posture(31, 30, 8),
-      tooMuchAngle: posture(58, 42, 6),
+      tooMuchAngle: posture(50, 34, 4),
     },
   },
   travers: {
@@ -49,9 +49,9 @@ const TOPICS = {
     facts: {line: 'fores', ...BENT_INTO_TRAVEL},
     legs: OUTSIDE_LEG_ASKS,
     faults: {
-      tooMuchAngle: posture(-42, -54, 6),
+      tooMuchAngle: posture(-34, -52, 6),
       neckOnly: posture(-3, -9, 50),
-      wrongBend: posture(-33, -24, -14),
+      wrongBend: posture(-30, -21, -12),
     },
   },
   renvers: {
@@ -61,7 +61,7 @@ const TOPICS = {
     faults: {
       wrongBend: posture(-33, -14, -10),
       tooLittleAngle: posture(0, -12, 8),
-      tooMuchAngle: posture(-42, -54, 6),
+      tooMuchAngle: posture(-34, -52, 6),
     },
   },
   'half-pass': {
