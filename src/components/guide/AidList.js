@@ -35,6 +35,9 @@ export const AidList = ({demonstration, chosen, onChoose}) => {
           onPress={() => onChoose(aid === chosen ? null : aid)}
         />
       ))}
+      <AppText variant="caption" tone="muted">
+        {t('guide.marksKey')}
+      </AppText>
     </View>
   );
 };

@@ -24,7 +24,8 @@ export const AidsStage = ({demonstration, phase, size, chosen}) => {
     <View>
       <LoopingHorse
         {...{demonstration, sec, size, overlay}}
-        alongM={3.55}
+        alongM={3.6}
+        dropM={0.48}
         showsLine={false}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />

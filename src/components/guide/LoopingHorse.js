@@ -5,7 +5,14 @@ import {CloseUp} from '../simulation';
 const DROP_M = 0.17;
 
 /** A demonstration's close-up, showing `alongM` of ground from top to bottom. */
-export const LoopingHorse = ({demonstration, label, size, alongM, ...rest}) => {
+export const LoopingHorse = ({
+  demonstration,
+  label,
+  size,
+  alongM,
+  dropM = DROP_M,
+  ...rest
+}) => {
   const {widthPx, heightPx} = size;
   const pxPerM = heightPx / alongM;
   return (
@@ -18,7 +25,7 @@ export const LoopingHorse = ({demonstration, label, size, alongM, ...rest}) => {
         ride={demonstration.ride}
         repeatM={demonstration.repeatM}
         widthPx={widthPx}
-        heightPx={Math.round(heightPx + 2 * DROP_M * pxPerM)}
+        heightPx={Math.round(heightPx + 2 * dropM * pxPerM)}
         pxPerM={pxPerM}
         showsLetter={false}
         {...rest}

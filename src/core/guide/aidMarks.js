@@ -18,8 +18,8 @@ export const AIDS = [
 ];
 
 const GIRTH_FROM_HIPS_MM = 900;
-const GAZE_MM = 1480;
-const BADGE_MM = 135;
+const GAZE_MM = 1780;
+const BADGE_MM = 145;
 const OUTLINE_MM = 22;
 const DIMMED = 0.22;
 
@@ -87,7 +87,8 @@ function eyesMark({place, saddle}, left, travelDeg) {
   return {
     strokes: [
       [through(beside(saddle, -40, 70 * left), badge), 12],
-      [dashes.join('') + tip, 26],
+      [dashes.join(''), 12],
+      [tip, 30],
     ],
     badge,
   };
@@ -143,7 +144,13 @@ export function aidShapes(demonstration, palette, chosen) {
           type: 'group',
           transform: `translate(${pair(badge.x, badge.y)}) rotate(${Math.round(uprightDeg)})`,
           shapes: [
-            {type: 'circle', r: BADGE_MM, fill: palette.marking},
+            {
+              type: 'circle',
+              r: BADGE_MM,
+              fill: palette.marking,
+              stroke: palette.ground,
+              strokeWidth: OUTLINE_MM,
+            },
             {
               type: 'text',
               text: String(index + 1),
