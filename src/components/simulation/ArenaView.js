@@ -58,6 +58,8 @@ export const ArenaView = memo(
         <Drawing shapes={shapes} widthPx={widthPx} heightPx={heightPx} />
         <Ghosts ride={ride} sec={sec} stepIndex={stepIndex} layout={layout} />
         <MovingHorse
+          ride={ride}
+          sec={sec}
           scene={scene}
           pxPerM={projection.pxPerM * enlarge}
           detail="plain"

@@ -58,6 +58,8 @@ export const CloseUp = memo(
         />
         {showsLetter && <LetterBadge scene={scene} />}
         <MovingHorse
+          ride={ride}
+          sec={sec}
           scene={scene}
           pxPerM={camera.layout.projection.pxPerM}
           detail="hooves">

@@ -2,12 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
+import {lateralFigures} from '../../core/playback';
 import {useShownSec} from '../../hooks/useShownSec';
 import {AppText} from '../AppText';
 import {HeadOn} from './HeadOn';
-
-// Less than this is flexion at the poll, not bend through the body.
-const STRAIGHT_DEG = 5;
 
 /** Angle, bend and tracks as measured from the pose, over a head-on view of the legs. */
 export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
@@ -20,14 +18,8 @@ export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   if (!lateral) {
     return null;
   }
-  const {key, side, angleDeg, bendDeg, tracks} = lateral;
-  const figures = {
-    angle: t('simulation.degrees', {value: Math.round(Math.abs(angleDeg))}),
-    bend: t(
-      `simulation.bends.${Math.abs(bendDeg) < STRAIGHT_DEG ? 'none' : side}`,
-    ),
-    tracks,
-  };
+  const {key, side} = lateral;
+  const figures = lateralFigures(lateral, t);
   const {leftPx, widthPx, headOnPx, isFlat} = box;
   return (
     <View

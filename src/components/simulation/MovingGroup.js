@@ -10,5 +10,9 @@ export const MovingGroup = ({drawing, name, children}) => {
   const animatedProps = useAnimatedProps(() => ({
     transform: transformOf(placing.value),
   }));
-  return <AnimatedG animatedProps={animatedProps}>{children}</AnimatedG>;
+  return (
+    <AnimatedG animatedProps={animatedProps} onPress={null}>
+      {children}
+    </AnimatedG>
+  );
 };

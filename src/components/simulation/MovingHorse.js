@@ -1,40 +1,56 @@
 import {memo, useMemo} from 'react';
-import {useAnimatedStyle} from 'react-native-reanimated';
+import {useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 
 import {palettes} from '../../constants/stageTheme';
-import {HORSE_BOX_MM, MM_PER_M, horseLayers} from '../../core/drawing';
+import {
+  HORSE_BOX_MM,
+  MM_PER_M,
+  drawHorse,
+  horseLayers,
+} from '../../core/drawing';
+import {poseAt} from '../../core/dressage';
+import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {useSampled} from '../../hooks/useSampled';
 import {MovingLayers} from './MovingLayers';
 import {MovingView} from './MovingView';
 
 const palette = palettes.stage;
+// The horse travels, and its hooves are placed, on every frame. Its outline changes far less.
+const BODY_REDRAWS_PER_SEC = 30;
 
 /** The horse of a scene from `core/playback`, in the colour of its gait. */
-export const MovingHorse = memo(({scene, pxPerM, detail, children}) => {
-  const gait = useSampled(() => {
-    'worklet';
-    return scene.value.gait;
-  });
-  const layers = useMemo(
-    () => horseLayers({coat: palette.gait[gait], palette, detail}),
-    [gait, detail],
-  );
-  const fading = useAnimatedStyle(() => ({opacity: scene.value.opacity}));
-  const pxPerMm = pxPerM / MM_PER_M;
-  return (
-    <MovingView
-      drawing={scene}
-      name="horse"
-      widthPx={HORSE_BOX_MM.width * pxPerMm}
-      heightPx={HORSE_BOX_MM.height * pxPerMm}
-      style={fading}>
-      <MovingLayers
+export const MovingHorse = memo(
+  ({ride, sec, scene, pxPerM, detail, children}) => {
+    const bodySec = useCoarseSec(sec, BODY_REDRAWS_PER_SEC);
+    const body = useDerivedValue(() =>
+      drawHorse(poseAt(ride, bodySec.value), detail),
+    );
+    const gait = useSampled(() => {
+      'worklet';
+      return scene.value.gait;
+    });
+    const layers = useMemo(
+      () => horseLayers({coat: palette.gait[gait], palette, detail}),
+      [gait, detail],
+    );
+    const fading = useAnimatedStyle(() => ({opacity: scene.value.opacity}));
+    const pxPerMm = pxPerM / MM_PER_M;
+    return (
+      <MovingView
         drawing={scene}
-        layers={layers}
-        boxMm={HORSE_BOX_MM}
-        pxPerMm={pxPerMm}>
-        {children}
-      </MovingLayers>
-    </MovingView>
-  );
-});
+        name="horse"
+        widthPx={HORSE_BOX_MM.width * pxPerMm}
+        heightPx={HORSE_BOX_MM.height * pxPerMm}
+        style={fading}>
+        <MovingLayers
+          drawing={body}
+          legs={scene}
+          layers={layers}
+          boxMm={HORSE_BOX_MM}
+          pxPerMm={pxPerMm}>
+          {children}
+        </MovingLayers>
+      </MovingView>
+    );
+  },
+);

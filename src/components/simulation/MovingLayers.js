@@ -7,17 +7,17 @@ import {MovingPath} from './MovingPath';
 
 /** A small Svg of its own for a moving figure, since Android repaints a whole Svg at a time. */
 export const MovingLayers = memo(
-  ({drawing, layers, boxMm, pxPerMm, children}) => (
+  ({drawing, legs, layers, boxMm, pxPerMm, children}) => (
     <Svg
       width={boxMm.width * pxPerMm}
       height={boxMm.height * pxPerMm}
       viewBox={`${boxMm.x} ${boxMm.y} ${boxMm.width} ${boxMm.height}`}>
-      {layers.map(({path, paint, part, shapes}, index) => {
+      {layers.map(({path, paint, isLeg, part, shapes}, index) => {
         if (path) {
           return (
             <MovingPath
               key={path}
-              drawing={drawing}
+              drawing={isLeg ? legs : drawing}
               name={path}
               paint={paint}
             />

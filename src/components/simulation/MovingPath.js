@@ -1,5 +1,5 @@
 import Animated, {useAnimatedProps} from 'react-native-reanimated';
-import {Path} from 'react-native-svg';
+import {G, Path} from 'react-native-svg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -8,5 +8,10 @@ export const MovingPath = ({drawing, name, paint}) => {
   const animatedProps = useAnimatedProps(() => ({
     d: drawing.value.paths[name],
   }));
-  return <AnimatedPath animatedProps={animatedProps} {...paint} />;
+  // A browser rewrites every attribute of a path that changes, so it is given as few as can be.
+  return (
+    <G {...paint}>
+      <AnimatedPath animatedProps={animatedProps} onPress={null} />
+    </G>
+  );
 };

@@ -4,16 +4,15 @@ import {G} from 'react-native-svg';
 
 import {palettes} from '../../constants/stageTheme';
 import {HOOVES, MM_PER_M, printPaths, rescale} from '../../core/drawing';
+import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {MovingPath} from './MovingPath';
 
 // A new print lies under its hoof for longer than this, so nobody sees it arrive late.
-const REDRAWS_PER_SEC = 8;
+const REDRAWS_PER_SEC = 6;
 
 export const Prints = memo(({ride, sec, projection}) => {
   const inMm = useMemo(() => rescale(projection, MM_PER_M), [projection]);
-  const drawnSec = useDerivedValue(
-    () => Math.floor(sec.value * REDRAWS_PER_SEC) / REDRAWS_PER_SEC,
-  );
+  const drawnSec = useCoarseSec(sec, REDRAWS_PER_SEC);
   const drawing = useDerivedValue(() => ({
     paths: printPaths(ride, drawnSec.value, inMm),
   }));

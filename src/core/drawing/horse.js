@@ -13,7 +13,7 @@ import {
 } from './horseParts';
 import {pair, tenths} from './paths';
 import {project, rotationDeg} from './projection';
-import {MM_PER_M, beside, horseSkeleton, joint} from './skeleton';
+import {MM_PER_M, beside, horsePlace, horseSkeleton, joint} from './skeleton';
 
 /** The box, in the drawing's millimetres, that holds any pose. The saddle is its centre. */
 export const HORSE_BOX_MM = {x: -1250, y: -2150, width: 2500, height: 4300};
@@ -37,9 +37,20 @@ function reinsPath(skeleton, headLength) {
   return d;
 }
 
+/** The outlines of the legs and of each hoof, by name. */
+export function drawLegs(pose) {
+  'worklet';
+  const skeleton = horseSkeleton(pose);
+  const paths = {legs: legsPath(skeleton)};
+  for (let index = 0; index < HOOVES.length; index++) {
+    paths[HOOVES[index]] = hoofPath(skeleton, HOOVES[index]);
+  }
+  return paths;
+}
+
 /**
- * Everything about the horse that changes with the pose: where it stands, the outlines that
- * bend, and the placing of its rigid parts. `horseLayers` says how to paint them.
+ * The outlines that bend with the pose, and the placing of the rigid parts. A plain horse has
+ * its legs here; any other takes them from `drawLegs`.
  */
 export function drawHorse(pose, detail) {
   'worklet';
@@ -47,21 +58,14 @@ export function drawHorse(pose, detail) {
   const {poll, shoulders, stretch} = skeleton;
   // On the bit the face is near the vertical, so from above it looks shorter.
   const headLength = 0.9 + 0.1 * stretch;
-  const paths = {
-    legs: legsPath(skeleton),
-    body: bodyPath(skeleton),
-    hair: hairPath(skeleton),
-  };
-  if (detail !== 'plain') {
+  const paths = {body: bodyPath(skeleton), hair: hairPath(skeleton)};
+  if (detail === 'plain') {
+    paths.legs = legsPath(skeleton);
+  } else {
     paths.sheen = sheenPath(skeleton);
     paths.reins = reinsPath(skeleton, headLength);
   }
-  for (let index = 0; detail === 'hooves' && index < HOOVES.length; index++) {
-    paths[HOOVES[index]] = hoofPath(skeleton, HOOVES[index]);
-  }
   return {
-    place: skeleton.place,
-    opacity: pose.opacity,
     paths,
     places: {
       head: {
@@ -73,6 +77,14 @@ export function drawHorse(pose, detail) {
       rider: {x: 0, y: 0, deg: -shoulders.turn / RAD_PER_DEG, length: 1},
     },
   };
+}
+
+/** Where the drawing's origin lies in pixels, and how far it is turned. */
+export function placeHorse(pose, projection) {
+  'worklet';
+  const place = horsePlace(pose);
+  const {x, y} = project(projection, place);
+  return {x, y, deg: rotationDeg(projection, place.headingDeg)};
 }
 
 /**
@@ -99,7 +111,7 @@ export function horseLayers({coat, palette, detail}) {
     strokeOpacity: 0.5,
   };
   return [
-    legs,
+    {...legs, isLeg: true},
     body,
     {path: 'sheen', paint: {fill: palette.sheen, fillOpacity: 0.14}},
     {
@@ -112,6 +124,7 @@ export function horseLayers({coat, palette, detail}) {
     {part: 'rider', shapes: riderShapes(palette)},
     ...(detail === 'hooves' ? HOOVES : []).map(key => ({
       path: key,
+      isLeg: true,
       paint: {...hoofEdge, fill: palette.hoof[key]},
     })),
   ];
@@ -132,9 +145,9 @@ export function horseShape(
     opacity = 1,
   },
 ) {
-  const {place, paths, places} = drawHorse(pose, detail);
-  const {x, y} = project(projection, place);
-  const deg = rotationDeg(projection, place.headingDeg);
+  const body = drawHorse(pose, detail);
+  const paths = {...drawLegs(pose), ...body.paths};
+  const {x, y, deg} = placeHorse(pose, projection);
   const scale = (projection.pxPerM * enlarge) / MM_PER_M;
   return {
     type: 'group',
@@ -146,7 +159,7 @@ export function horseShape(
         : {
             type: 'group',
             shapes: layer.shapes,
-            ...(layer.part && {transform: placing(places[layer.part])}),
+            ...(layer.part && {transform: placing(body.places[layer.part])}),
           },
     ),
   };

@@ -5,7 +5,14 @@
 // Attributes are SVG's own, in camel case as react-native-svg takes them.
 export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
 export {arenaDiagram, gaitStroke, lineShape} from './diagram';
-export {HORSE_BOX_MM, drawHorse, horseLayers, horseShape} from './horse';
+export {
+  HORSE_BOX_MM,
+  drawHorse,
+  drawLegs,
+  horseLayers,
+  horseShape,
+  placeHorse,
+} from './horse';
 export {linePath, periodIn} from './paths';
 export {createProjection, project, rescale, rotationDeg} from './projection';
 export {HOOVES} from '../dressage/horse';

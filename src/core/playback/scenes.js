@@ -3,10 +3,10 @@ import {arenaSize, lettersOf, poseAt} from '../dressage';
 import {distance, limit, mix} from '../dressage/geometry';
 import {
   createProjection,
-  drawHorse,
+  drawLegs,
   letterCentre,
   project,
-  rotationDeg,
+  placeHorse,
 } from '../drawing';
 
 /** The ground is redrawn only when the camera has moved this far; in between it slides. */
@@ -19,20 +19,20 @@ const MAX_PX_PER_M = 120;
 const BADGE_INSET_PX = BADGE_PX / 2 + 6;
 const UNCOVERED = {leftPx: 0, topPx: 0, bottomPx: 0};
 
-function horseScene(pose, projection, detail) {
+function horseScene(pose, projection) {
   'worklet';
-  const scene = drawHorse(pose, detail);
-  const {x, y} = project(projection, scene.place);
-  const deg = rotationDeg(projection, scene.place.headingDeg);
-  scene.places.horse = {x, y, deg};
-  scene.gait = pose.gait;
-  scene.stepIndex = pose.stepIndex;
-  return scene;
+  const {gait, opacity, stepIndex} = pose;
+  return {
+    gait,
+    opacity,
+    stepIndex,
+    places: {horse: placeHorse(pose, projection)},
+  };
 }
 
 export function arenaScene(ride, sec, projection) {
   'worklet';
-  return horseScene(poseAt(ride, sec), projection, 'plain');
+  return horseScene(poseAt(ride, sec), projection);
 }
 
 const fittingPxPerM = (widthPx, heightPx) =>
@@ -96,7 +96,8 @@ export function closeUpScene(ride, sec, camera) {
   'worklet';
   const {layout, letters, widthPx, heightPx, focus, clear, steady} = camera;
   const pose = poseAt(ride, sec);
-  const scene = horseScene(pose, layout.projection, 'hooves');
+  const scene = horseScene(pose, layout.projection);
+  scene.paths = drawLegs(pose);
   const {horse} = scene.places;
   const hips = project(layout.projection, pose.hips);
   const back = steady ? 0 : 0.5;
