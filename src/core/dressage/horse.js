@@ -2,7 +2,7 @@
 
 export const SADDLE_TO_HIPS_M = 0.7;
 export const SADDLE_TO_SHOULDERS_M = 0.4;
-export const SADDLE_TO_NOSE_M = 1.45;
+export const SADDLE_TO_NOSE_M = 1.4;
 export const SADDLE_TO_TAIL_M = 1.1;
 export const HOOVES_APART_M = 0.28;
 export const HOOVES = ['LF', 'RF', 'LH', 'RH'];

@@ -56,18 +56,27 @@ function arcOver(start, chordDeg, chordM) {
       );
 }
 
-/** Two arcs with equal chords from one pose to another; one arc if it can. */
-export function bridge(from, fromYawDeg, to, toYawDeg) {
+/**
+ * Two arcs from one pose to another, the first taking `share` of the way. With
+ * half each they are one arc where that is possible.
+ */
+export function bridge(from, fromYawDeg, to, toYawDeg, share) {
   const spanM = distance(from, to);
   if (spanM < 1e-6) {
     return [];
   }
   const spanDeg = bearingDeg(from, to);
-  const leanDeg =
-    (wrapDeg(from.headingDeg - spanDeg) - wrapDeg(to.headingDeg - spanDeg)) / 4;
-  const chordM = spanM / (2 * Math.max(0.1, Math.cos(leanDeg * RAD_PER_DEG)));
-  const first = arcOver(from, spanDeg + leanDeg, chordM);
-  const second = arcOver(endOfPiece(first), spanDeg - leanDeg, chordM);
+  const kinkDeg =
+    (wrapDeg(from.headingDeg - spanDeg) - wrapDeg(to.headingDeg - spanDeg)) / 2;
+  const kink = Math.min(Math.abs(kinkDeg), 170) * RAD_PER_DEG;
+  const chordM = part =>
+    spanM * (kink < 1e-7 ? part : Math.sin(part * kink) / Math.sin(kink));
+  const first = arcOver(from, spanDeg + (1 - share) * kinkDeg, chordM(share));
+  const second = arcOver(
+    endOfPiece(first),
+    spanDeg - share * kinkDeg,
+    chordM(1 - share),
+  );
   if (!fromYawDeg && !toYawDeg) {
     return [first, second];
   }

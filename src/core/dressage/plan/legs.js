@@ -13,6 +13,8 @@ const OPENING_STRIDES = 0.45;
 // Strides outside the run, so that it starts and ends in mid-stride.
 const SPARE_STRIDES = 2;
 const STANDING_REACH_M = 0.9;
+// Exact halves are common, and must round alike on either rein.
+const NUDGE = 1e-4;
 
 const isSameGait = (a, b) =>
   a.rhythm === b.rhythm && a.lead === b.lead && !a.strides && !b.strides;
@@ -57,7 +59,7 @@ function beatOf(span, before, after) {
   const closesSec = after?.rhythm === null ? CLOSING_STRIDES * unitSec : 0;
   const beatingSec = seconds - opensSec + closesSec;
   const strides =
-    span.strides ?? Math.max(1, Math.round(beatingSec / strideSec));
+    span.strides ?? Math.max(1, Math.round(beatingSec / strideSec + NUDGE));
   return {
     firstSec: span.startSec + opensSec,
     strideSec: beatingSec / strides,
@@ -91,7 +93,7 @@ function chooseLandings(span, before, after, side) {
   const shifts = span.rhythm === 'walk' ? [0, 0.25, 0.5, 0.75] : [0, 0.5];
   return maxBy(
     shifts.map(shift => landingsOf(span, side, shift)),
-    landings => Math.round(1000 * shortestSec(landings)),
+    landings => Math.round(1000 * shortestSec(landings) + NUDGE),
   );
 }
 

@@ -8,6 +8,8 @@ import {gatherStrands, sliceStrand} from './strands';
 
 const CORNER_DEG = 30;
 const RUN_OUT_M = 4;
+// Beside a stop the horse is slow, so it does most of its turning there.
+const STOP_SHARE = 0.32;
 
 /** A line that starts or ends square to a wall leaves room for the horse. */
 function openTrimM(end, way, arenaLengthM) {
@@ -77,22 +79,22 @@ function lay(strands, trims, fromStop, toStop) {
     lengthM += piece.lengthM;
   };
   const joins = [];
-  const join = (to, toYawDeg) => {
+  const join = (to, toYawDeg, share) => {
     const last = line[line.length - 1];
     const from = last ? endOfPiece(last) : fromStop;
     const fromM = lengthM;
     if (from && to) {
-      bridge(from, last?.yawDeg ?? 0, to, toYawDeg).forEach(add);
+      bridge(from, last?.yawDeg ?? 0, to, toYawDeg, share).forEach(add);
     }
     joins.push({fromM, toM: lengthM});
   };
   strands.forEach((strand, index) => {
     const toM = strand.lengthM - trims[index + 1];
     const pieces = sliceStrand(strand, trims[index], toM);
-    join(pieces[0], pieces[0].yawDeg);
+    join(pieces[0], pieces[0].yawDeg, index ? 0.5 : STOP_SHARE);
     pieces.forEach(add);
   });
-  join(toStop, 0);
+  join(toStop, 0, 1 - STOP_SHARE);
   return {line, joins, lengthM};
 }
 

@@ -1,14 +1,14 @@
 // Plans the work on one spot, between two stretches of travel.
 import {ARENA_WIDTH_M} from '../arena';
 import {advance} from '../geometry';
-import {RHYTHMS} from '../horse';
+import {RHYTHMS, SADDLE_TO_NOSE_M, SADDLE_TO_TAIL_M} from '../horse';
 import {fieldOf} from '../movements';
 import {isOffPace} from '../problems';
 import {alongSpot} from '../spot';
 import {planPace} from './pace';
 
-// Ahead of and behind the saddle; only the nose may reach over the low boards.
-const ROOM_M = 1.1;
+// Halted square to the boards, the horse must still be at its letter.
+const HALT_ROOM_M = 1.1;
 const TURN_SAMPLES = 16;
 const TURN_EASE_SEC = 0.8;
 const TURN_BEND_DEG = 20;
@@ -21,8 +21,8 @@ export function placeStation(passes, arenaLengthM) {
     return Array.from({length: samples + 1}, (_, index) =>
       alongSpot(spot, index / samples),
     ).flatMap(at => [
-      advance(at, at.headingDeg, ROOM_M),
-      advance(at, at.headingDeg, -ROOM_M),
+      advance(at, at.headingDeg, spot.turnDeg ? SADDLE_TO_NOSE_M : HALT_ROOM_M),
+      advance(at, at.headingDeg, -SADDLE_TO_TAIL_M),
     ]);
   });
   const inwardM = (axis, sizeM) => {

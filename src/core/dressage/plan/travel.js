@@ -1,24 +1,13 @@
 // Plans the passes between two stops as one phase of a run.
-import {RAD_PER_DEG, limit, wrapDeg} from '../geometry';
-import {
-  HOOVES_APART_M,
-  RHYTHMS,
-  SADDLE_TO_HIPS_M,
-  SADDLE_TO_SHOULDERS_M,
-} from '../horse';
+import {limit} from '../geometry';
 import {variantOf} from '../movements';
 import {gaitsOf, paceSpansOf} from './changes';
+import {holdOf} from './holds';
 import {planLine} from './line';
 import {planPace, secAtM} from './pace';
 
 const HURRY = 1.1;
 const LETTER_LEEWAY_M = 0.4;
-const TAKE_UP_M = 2.8;
-const BEND_FIRST_M = 1;
-// Lateral work is established by the end of its first third.
-const TAKE_UP_SHARE = 0.32;
-const QUICKEST_TAKE_UP_SEC = 0.45;
-const PIVOTS_M = {hips: -SADDLE_TO_HIPS_M, shoulders: SADDLE_TO_SHOULDERS_M};
 const COUNTED_SECTIONS = {
   serpentine: 'loop',
   loop: 'loop',
@@ -30,68 +19,6 @@ function cornerRadiusOf({step, gait}) {
     return 3;
   }
   return variantOf(step) === 'collected' ? 3.7 : 4.4;
-}
-
-/** On a shallow slant the legs step closer together, or they could not cross. */
-function narrowingM({key, shouldersDeg, hipsDeg}, {gait, speedMps}) {
-  if (gait === 'canter' || (key !== 'half-pass' && key !== 'leg-yield')) {
-    return 0;
-  }
-  const angleDeg = Math.max(Math.abs(shouldersDeg), Math.abs(hipsDeg));
-  const stepM = (speedMps * RHYTHMS[gait].strideSec) / 2;
-  const apartM = 0.65 * stepM * Math.sin(angleDeg * RAD_PER_DEG);
-  return HOOVES_APART_M - limit(apartM, 0.01, HOOVES_APART_M);
-}
-
-/** When and how a section's position is taken up, held and given up. */
-function holdOf(pass, index, {pace, lengthM}) {
-  const section = pass.route.sections[index];
-  const posture = {...section.posture, ...pass.posture};
-  const {bendSide, shouldersDeg, hipsDeg, flexionDeg, onLine} = posture;
-  const [from, to] = [pass.marks[index], pass.marks[index + 1]];
-  const sec = atM => secAtM(pace, limit(atM, 0, lengthM));
-  const [startSec, endSec] = [sec(from.atM), sec(to.atM)];
-  const seconds = endSec - startSec;
-  const latestSec = Math.max(
-    TAKE_UP_SHARE * seconds,
-    Math.min(QUICKEST_TAKE_UP_SEC, seconds / 2),
-  );
-  // A corner is ridden straight, but a figure's own turns are ridden in position.
-  const onFigure = !pass.route.setting.movement.lateral;
-  const inM = onFigure ? from.atM : from.afterM;
-  const outM = onFigure ? to.atM : to.beforeM;
-  const heldFromSec = Math.min(sec(inM + TAKE_UP_M), startSec + latestSec);
-  const heldToSec = Math.max(sec(outM - TAKE_UP_M), endSec - latestSec);
-  const secPerM = seconds / (to.atM - from.atM);
-  const inSec = Math.max(startSec, heldFromSec - 1.5 * TAKE_UP_M * secPerM);
-  const outSec = Math.min(endSec, heldToSec + 1.5 * TAKE_UP_M * secPerM);
-  const earlySec = BEND_FIRST_M * secPerM;
-  const yawDeg = wrapDeg(
-    (bendSide * (shouldersDeg + hipsDeg)) / 2 - section.pieces[0].yawDeg,
-  );
-  return {
-    key: posture.key,
-    bendSide,
-    startSec,
-    endSec,
-    angle: {
-      secs: [inSec, heldFromSec, heldToSec, outSec],
-      values: [
-        yawDeg,
-        -(PIVOTS_M[onLine] ?? 0) * Math.sin(yawDeg * RAD_PER_DEG),
-        narrowingM(posture, pass.route.setting),
-      ],
-    },
-    bend: {
-      secs: [
-        Math.max(sec(0), inSec - earlySec),
-        Math.max((inSec + heldFromSec) / 2, heldFromSec - earlySec),
-        Math.min((heldToSec + outSec) / 2, heldToSec + earlySec),
-        Math.min(sec(lengthM), outSec + earlySec / 2),
-      ],
-      values: [1, bendSide * (shouldersDeg - hipsDeg), bendSide * flexionDeg],
-    },
-  };
 }
 
 /** Loops and half-passes are counted, and else the repeats. */

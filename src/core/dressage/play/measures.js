@@ -6,6 +6,8 @@ import {runAt, withinRide} from './pose';
 
 // Hoof lines closer than this read as one track.
 const SAME_TRACK_M = 0.075;
+// Going sideways the lines lie close, yet no hoof follows another.
+const SAME_SIDEWAYS_TRACK_M = 0.02;
 
 /** What a rider is counting at that time, or null. */
 export function countAt(ride, askedSec) {
@@ -28,12 +30,12 @@ export function countAt(ride, askedSec) {
   };
 }
 
-function countTracks({LF, RF, LH, RH}) {
+function countTracks({LF, RF, LH, RH}, sameM) {
   'worklet';
   const lines = [LF, RF, LH, RH].sort((a, b) => a - b);
   let tracks = 1;
   for (let index = 1; index < lines.length; index += 1) {
-    tracks += lines[index] - lines[index - 1] > SAME_TRACK_M ? 1 : 0;
+    tracks += lines[index] - lines[index - 1] > sameM ? 1 : 0;
   }
   return tracks;
 }
@@ -72,7 +74,10 @@ export function lateralAt(ride, askedSec) {
     bendDeg: shouldersDeg - hipsDeg,
     shouldersDeg,
     hipsDeg,
-    tracks: countTracks(offsetsM),
+    tracks: countTracks(
+      offsetsM,
+      isSideways ? SAME_SIDEWAYS_TRACK_M : SAME_TRACK_M,
+    ),
     travelDeg,
     offsetsM,
   };

@@ -86,6 +86,9 @@ export const isAboutTurn = ({headingDeg, travelDeg}, {start, spot}) =>
   (turnSizeDeg(headingDeg, start.headingDeg) > ABOUT_TURN_DEG ||
     turnSizeDeg(travelDeg, start.travelDeg) > SIDEWAYS_ABOUT_TURN_DEG);
 
+/** Whether it sets off towards its end letter, to whichever side it goes. */
+export const followsLine = ({lateral, shape}) => lateral || shape === 'loop';
+
 /** The side that a rider would take when the line allows either. */
 function naturalSide(setting, {start, spot}) {
   const {movement, from, to, arena, gait, lead, rein, travelDeg} = setting;
@@ -96,7 +99,9 @@ function naturalSide(setting, {start, spot}) {
       ? -(inward || rein)
       : canterSide || inward || rein;
   }
-  const lineRein = sideOfTurn(travelDeg, start.travelDeg) || rein;
+  const lineRein =
+    (followsLine(movement) && sideOfTurn(travelDeg, bearingDeg(from, to))) ||
+    rein;
   if (!movement.lateral || movement.key === 'zig-zag') {
     return canterSide || lineRein;
   }

@@ -1,6 +1,8 @@
 import {inwardDeg, pointOf} from '../arena';
-import {distance} from '../geometry';
+import {bearingDeg, distance} from '../geometry';
 import {movementOf} from '../movements';
+import {pointNamesOf} from '../timing';
+import {followsLine} from './course';
 import {routeStep} from './routeStep';
 
 /** Halts and circles go on the way they came, so what follows them decides. */
@@ -12,26 +14,29 @@ function keepsHeading(step, from, arena) {
   return ends === 'spot' ? turnDeg !== 180 : step.gait === 'halt';
 }
 
+/** The heading that a step sets off on, if that needs nothing before it. */
+function ownHeadingDeg(step, routine) {
+  const {sections, sides, startDeg, setting} = routeStep(step, null, routine);
+  if (!sections) {
+    return null;
+  }
+  if (step.side || sides.length < 2) {
+    return startDeg;
+  }
+  const {movement, from, to} = setting;
+  return followsLine(movement) ? bearingDeg(from, to) : null;
+}
+
 function headingAfter(routine, index) {
   const {steps, arena} = routine;
-  const {ends} = movementOf(steps[index].movementKey);
-  const endName = ends === 'open' ? steps[index].to : steps[index].from;
-  const here = pointOf(ends === 'either' ? steps[index].to : endName, arena);
+  const here = pointOf(pointNamesOf(steps[index]).pop(), arena);
   for (let next = index + 1; here && next < steps.length; next += 1) {
-    const step = steps[next];
-    const from = pointOf(step.from, arena);
+    const from = pointOf(steps[next].from, arena);
     if (!from || distance(here, from)) {
       return null;
     }
-    if (!keepsHeading(step, from, arena)) {
-      const {sections, sides, startDeg, setting} = routeStep(
-        step,
-        null,
-        routine,
-      );
-      const isOpenChoice =
-        !step.side && sides.length > 1 && !setting.movement.lateral;
-      return sections && !isOpenChoice ? startDeg : null;
+    if (!keepsHeading(steps[next], from, arena)) {
+      return ownHeadingDeg(steps[next], routine);
     }
   }
   return null;
