@@ -35,8 +35,10 @@ test('an edit survives its tab being closed straight after it', async ({
   page,
 }) => {
   await createItem(page, 'plan', 'Closing time');
-  await page.close({runBeforeUnload: true});
-  await page.waitForEvent('close');
+  await Promise.all([
+    page.waitForEvent('close'),
+    page.close({runBeforeUnload: true}),
+  ]);
   await expect(
     libraryRow(await anotherTab(context, appUrl), 'Closing time'),
   ).toBeVisible();

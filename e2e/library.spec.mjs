@@ -84,7 +84,8 @@ test('a swipe offers duplicate and delete, and delete asks first', async ({
   const swipeAndTap = async name => {
     const row = rows(page).first();
     const {x, y} = await centreOf(row);
-    await finger.drag({x: x + 90, y}, {x: x - 90, y});
+    // Chromium swallows a tap that follows a flick, so the finger rests first.
+    await finger.drag({x: x + 90, y}, {x: x - 90, y}, {holdMs: 200});
     await button(row, name).tap();
   };
   await swipeAndTap('Duplicate');

@@ -13,6 +13,7 @@ jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 // These libraries throw on import without their native half, and ship no mock.
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  appendFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),

@@ -10,6 +10,7 @@ import {Labelled} from '../components/Labelled';
 import {Screen} from '../components/Screen';
 import {ScreenTitle} from '../components/ScreenTitle';
 import {SegmentedControl} from '../components/SegmentedControl';
+import {BackupButton} from '../components/export';
 import {LANGUAGES} from '../constants/enumerations';
 import {space} from '../constants/theme';
 import {useChoices} from '../hooks/useChoices';
@@ -69,6 +70,7 @@ export const SettingsScreen = () => {
           <Labelled label={t('settings.data')}>
             <AppText tone="muted">{t('settings.dataNote')}</AppText>
           </Labelled>
+          <BackupButton />
           <Button
             variant="danger"
             label={t('settings.deleteAll')}

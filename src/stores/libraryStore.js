@@ -11,6 +11,7 @@ import {
   searchTextOf,
 } from '../core/library';
 import i18n from '../i18n';
+import {forgetExports} from '../services/export';
 import {tellOtherTabs} from '../services/otherTabs';
 import {store} from '../services/storage';
 import {
@@ -139,5 +140,5 @@ export const deleteAllData = async () => {
     store.clearAll,
   );
   tellOtherTabs({cleared: true});
-  await Promise.all([loadSettings(), loadLibrary()]);
+  await Promise.all([loadSettings(), loadLibrary(), forgetExports()]);
 };

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import {SETTINGS_ID} from '../core/library';
+import {forgetExports} from '../services/export';
 import {onLeavingApp, readStashed} from '../services/leaving';
 import {listenToOtherTabs} from '../services/otherTabs';
 import {store} from '../services/storage';
@@ -57,6 +58,8 @@ const followChange = ({savedIds = [], deletedId, cleared, imported}) => {
 export const startUp = once(async () => {
   onLeavingApp(saveBeforeLeaving);
   listenToOtherTabs(followChange);
+  // The next export clears them too, so a failure here loses nothing.
+  forgetExports().catch(() => {});
   await recoverStashed();
   await loadEverything();
 });

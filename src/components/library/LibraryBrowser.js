@@ -54,7 +54,12 @@ export const LibraryBrowser = () => {
         testID="library-results"
         aria-busy={searchedQuery !== query}
         style={styles.results}>
-        {found.length > 0 && <LibraryList rows={found} />}
+        {found.length > 0 && (
+          <LibraryList
+            rows={found}
+            searchKey={JSON.stringify([searchedQuery, chosen])}
+          />
+        )}
         {!found.length && !textsLoaded && (
           <EmptyState title={t('library.searching')} />
         )}

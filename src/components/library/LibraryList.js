@@ -1,10 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {memo, useMemo, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {maxTextScale, space} from '../../constants/theme';
 import {useOpenEditor} from '../../hooks/useOpenEditor';
+import {useRowSwipe} from '../../hooks/useRowSwipe';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {deleteItem, duplicateItem} from '../../stores/libraryStore';
 import {showToast} from '../../stores/toastStore';
@@ -12,12 +14,17 @@ import {Button} from '../Button';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {Sheet} from '../Sheet';
 import {LibraryRow} from './LibraryRow';
+import {SWIPE_ACTIONS_PX} from './SwipeActions';
 import {describeRow} from './describeRow';
 
 const ROW = {textPx: 57, paddingPx: 31};
 const CLEAR_OF_NEW_BUTTON_PX = 92;
 
-export const LibraryList = memo(({rows}) => {
+// Keyed by place, a new search rewrites the rows in view instead of mounting others.
+const placeOf = (row, index) => String(index);
+
+/** Returns to its top whenever `searchKey` changes. */
+export const LibraryList = memo(({rows, searchKey}) => {
   const {t} = useTranslation();
   const open = useOpenEditor();
   const {fontScale} = useWindowDimensions();
@@ -27,18 +34,34 @@ export const LibraryList = memo(({rows}) => {
     Math.ceil(ROW.textPx * Math.min(fontScale, maxTextScale('strong'))) +
     ROW.paddingPx;
 
+  const list = useRef(null);
+  const {gesture, listProps, swipedId, shiftPx, close} = useRowSwipe({
+    rows,
+    rowHeightPx: heightPx,
+    revealPx: SWIPE_ACTIONS_PX,
+  });
+
+  useEffect(() => {
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }, [searchKey]);
+
   const actions = useMemo(
     () => ({
       open,
       showMenu: setMenuRow,
-      askToDelete: setDoomedRow,
-      duplicate: ({id}) =>
+      askToDelete: row => {
+        close();
+        setDoomedRow(row);
+      },
+      duplicate: ({id}) => {
+        close();
         duplicateItem(id).then(
           () => showToast(t('library.duplicated')),
           error => showToast(describeRefusal(error, 'document.unreadable')),
-        ),
+        );
+      },
     }),
-    [open, t],
+    [close, open, t],
   );
   const fromMenu = act => () => {
     setMenuRow(null);
@@ -47,23 +70,36 @@ export const LibraryList = memo(({rows}) => {
 
   return (
     <>
-      <FlatList
-        data={rows}
-        renderItem={({item}) => (
-          <LibraryRow row={item} heightPx={heightPx} actions={actions} />
-        )}
-        getItemLayout={(_, index) => ({
-          index,
-          length: heightPx,
-          offset: heightPx * index,
-        })}
-        initialNumToRender={8}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        style={styles.list}
-      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.list}>
+          <FlatList
+            ref={list}
+            {...listProps}
+            data={rows}
+            extraData={swipedId}
+            keyExtractor={placeOf}
+            renderItem={({item}) => (
+              <LibraryRow
+                row={item}
+                heightPx={heightPx}
+                shiftPx={item.id === swipedId ? shiftPx : null}
+                actions={actions}
+              />
+            )}
+            getItemLayout={(_, index) => ({
+              index,
+              length: heightPx,
+              offset: heightPx * index,
+            })}
+            initialNumToRender={7}
+            maxToRenderPerBatch={2}
+            windowSize={3}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+          />
+        </View>
+      </GestureDetector>
       {menuRow && (
         <Sheet
           title={describeRow(menuRow, t).title}
@@ -105,6 +141,6 @@ export const LibraryList = memo(({rows}) => {
 });
 
 const styles = StyleSheet.create({
-  list: {marginTop: space.md},
+  list: {flex: 1, marginTop: space.md},
   content: {paddingBottom: CLEAR_OF_NEW_BUTTON_PX},
 });

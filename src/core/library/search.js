@@ -7,12 +7,15 @@ export const OTHER_ARENA = 'other';
 export const foldText = text =>
   deburr(text.normalize('NFD').toLowerCase()).replace(/[‘’]/g, "'");
 
+const wordsOf = text => [...new Set(foldText(text).match(/\S+/g))];
+
+/** Each word once: a query is matched word by word, and this halves what is scanned. */
 export const searchTextOf = ({title = '', goal = '', description = ''}) =>
-  foldText(`${title}\n${goal}\n${description}`);
+  wordsOf(`${title} ${goal} ${description}`).join(' ');
 
 /** A test for folded text: it must hold every word of the query. */
 export const matcherFor = query => {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = wordsOf(query);
   return foldedText => words.every(word => foldedText.includes(word));
 };
 
