@@ -58,7 +58,7 @@ export const TemplatesScreen = () => {
         ListHeaderComponent={<GuideEntry />}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.cards}
         style={styles.list}
       />

@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
 import {AppText} from '../AppText';
-import {DragHandle} from '../DragHandle';
 import {ListRow} from '../ListRow';
 import {LinkButton} from './LinkButton';
 
 const TWO_LINES = {length: 58, separator: /[,.:;]? /, omission: '…'};
 
-export const ExerciseRow = memo(({exercise, number, onEdit}) => {
+export const ExerciseRow = memo(({exercise, number, control, onEdit}) => {
   const {t} = useTranslation();
   const minutes = t('common.minutes', {value: exercise.minutes});
   return (
@@ -25,7 +24,7 @@ export const ExerciseRow = memo(({exercise, number, onEdit}) => {
         </AppText>
       }
       trailing={<AppText variant="strong">{minutes}</AppText>}
-      control={<DragHandle />}
+      control={control}
       onPress={() => onEdit(exercise)}>
       {exercise.linkedId && (
         <LinkButton exercise={exercise} style={styles.link} />

@@ -1,19 +1,21 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
+import {useSize} from '../../hooks/useSize';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {loadItem} from '../../stores/libraryStore';
 import {Notice} from '../Notice';
 import {CourseDiagram} from '../course/CourseDiagram';
 import {LinkButton} from './LinkButton';
+import {RoutineDiagram} from './RoutineDiagram';
 import {useLink} from './useLink';
 
 // Seen from the side, an arena lies across the screen and leaves room for the words.
-const HEIGHT_SHARE = {course: 0.66, routine: 0.55};
+const ASPECT_RATIO = {course: 1.5, routine: 1.8};
 
 export const LinkedDiagram = ({exercise}) => {
   const link = useLink(exercise.linkedId);
-  const [widthPx, setWidthPx] = useState(0);
+  const [size, onLayout] = useSize();
   const [{item = link?.routine, error}, setLoaded] = useState({});
   const row = link?.row;
 
@@ -33,15 +35,15 @@ export const LinkedDiagram = ({exercise}) => {
   if (error) {
     return <Notice message={describeRefusal(error, 'document.unreadable')} />;
   }
-  const size = {widthPx, heightPx: widthPx * HEIGHT_SHARE[link.kind]};
-  const drawn = widthPx > 0 && item?.kind;
+  const drawn = size && item?.kind;
   return (
     <View style={styles.card}>
-      <View
-        style={{height: size.heightPx}}
-        onLayout={({nativeEvent}) => setWidthPx(nativeEvent.layout.width)}>
+      <View style={{aspectRatio: ASPECT_RATIO[link.kind]}} onLayout={onLayout}>
         {drawn === 'course' && (
           <CourseDiagram course={item} seenFrom="side" {...size} />
+        )}
+        {drawn === 'routine' && (
+          <RoutineDiagram routine={item} firstReinOnly={!row} {...size} />
         )}
       </View>
       <LinkButton exercise={exercise} />

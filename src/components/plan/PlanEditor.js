@@ -1,23 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {v4 as uuid} from 'uuid';
 import {LIMITS} from '../../constants/limits';
-import {space} from '../../constants/theme';
 import {useDocument, useDocumentActions} from '../../hooks/useDocument';
 import {showToast} from '../../stores/toastStore';
 import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
-import {SortableRows} from '../SortableRows';
 import {EditorBar, TitleInput} from '../editor';
-import {ExerciseRow} from './ExerciseRow';
+import {ExerciseList} from './ExerciseList';
 import {ExerciseSheet} from './ExerciseSheet';
 import {PlanSummary} from './PlanSummary';
-import {useExerciseEdits} from './useExerciseEdits';
 
 const BLANK = {name: '', minutes: 10, instructions: '', linkedId: null};
 
@@ -26,16 +22,9 @@ export const PlanEditor = () => {
   const navigation = useNavigation();
   const exercises = useDocument(plan => plan.exercises);
   const {snapshot} = useDocumentActions();
-  const {move} = useExerciseEdits();
   const scrollRef = useAnimatedRef();
   const [edited, setEdited] = useState(null);
 
-  const renderRow = useCallback(
-    ({item, index}) => (
-      <ExerciseRow exercise={item} number={index + 1} onEdit={setEdited} />
-    ),
-    [],
-  );
   // Refused before the form opens, so that nothing is typed in vain.
   const add = () =>
     exercises.length < LIMITS.exercises
@@ -55,14 +44,11 @@ export const PlanEditor = () => {
         <TitleInput />
         <PlanSummary />
         {exercises.length ? (
-          <View style={styles.rows}>
-            <SortableRows
-              data={exercises}
-              renderItem={renderRow}
-              onMove={move}
-              scrollRef={scrollRef}
-            />
-          </View>
+          <ExerciseList
+            exercises={exercises}
+            onEdit={setEdited}
+            scrollRef={scrollRef}
+          />
         ) : (
           <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />
         )}
@@ -87,7 +73,3 @@ export const PlanEditor = () => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  rows: {paddingHorizontal: space.lg, paddingBottom: space.lg},
-});
