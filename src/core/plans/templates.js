@@ -38,8 +38,8 @@ const RAISED_POLE_CM = 20;
 
 const notesFor = exercises =>
   [
-    exercises.some(({heightCm}) => heightCm >= 0) && 'poles',
     exercises.some(({heightCm}) => heightCm > RAISED_POLE_CM) && 'fences',
+    exercises.some(({heightCm}) => heightCm >= 0) && 'poles',
   ].filter(Boolean);
 
 /** A catalogue entry as an exercise's fields, in the language of `t`. */
