@@ -11,7 +11,7 @@ import {RoutineDiagram} from './RoutineDiagram';
 import {useLink} from './useLink';
 
 // Seen from the side, an arena lies across the screen and leaves room for the words.
-const ASPECT_RATIO = {course: 1.5, routine: 1.8};
+const COURSE_ASPECT = 1.5;
 
 export const LinkedDiagram = ({exercise}) => {
   const link = useLink(exercise.linkedId);
@@ -38,12 +38,21 @@ export const LinkedDiagram = ({exercise}) => {
   const drawn = size && item?.kind;
   return (
     <View style={styles.card}>
-      <View style={{aspectRatio: ASPECT_RATIO[link.kind]}} onLayout={onLayout}>
+      <View style={styles.picture} onLayout={onLayout}>
         {drawn === 'course' && (
-          <CourseDiagram course={item} seenFrom="side" {...size} />
+          <CourseDiagram
+            course={item}
+            seenFrom="side"
+            widthPx={size.widthPx}
+            heightPx={size.widthPx / COURSE_ASPECT}
+          />
         )}
         {drawn === 'routine' && (
-          <RoutineDiagram routine={item} firstReinOnly={!row} {...size} />
+          <RoutineDiagram
+            routine={item}
+            isBuiltIn={!row}
+            widthPx={size.widthPx}
+          />
         )}
       </View>
       <LinkButton exercise={exercise} />
@@ -52,6 +61,8 @@ export const LinkedDiagram = ({exercise}) => {
 };
 
 const styles = StyleSheet.create({
+  // Has a height before there is anything in it, or it would not be measured.
+  picture: {minHeight: 130, justifyContent: 'center'},
   card: {
     gap: space.xs,
     padding: space.sm,
