@@ -45,10 +45,6 @@ export const ExerciseSheet = ({exercise, onClose}) => {
       edits.put({...latest.current, name}, {mergeKey});
     }
   };
-  const finish = () => {
-    change({});
-    onClose();
-  };
   const remove = () => {
     latest.current = null;
     edits.remove(exercise.id);
@@ -86,7 +82,7 @@ export const ExerciseSheet = ({exercise, onClose}) => {
           ) : null}
           <Button
             label={t('common.done')}
-            onPress={finish}
+            onPress={onClose}
             style={styles.done}
           />
         </>
