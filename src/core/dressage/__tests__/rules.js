@@ -96,7 +96,7 @@ export function brokenInStep(routine, ride, index, frames) {
   const side = planned.side === 'left' ? 1 : -1;
   const pivot = step.movementKey === 'turn-on-forehand' ? 'shoulders' : 'hips';
   // A rein-back or a turn leaves the horse off its letter for what follows.
-  const isOffLetter = shape === 'spot' && planned.end.standing;
+  const isOffLetter = Boolean(planned.end.standing);
   const isAfterSpot = isOffLetter && ride.steps[index - 1]?.end.standing;
   // At the wall, a working pirouette has to move in by its own circle.
   const pirouetteM = Math.max(

@@ -93,8 +93,14 @@ export function planTravel(passes, fromStop, toStop, arenaLengthM) {
     const {gaits, count} = gaitsOf(pass, paceSpans[index], phase.pace);
     pass.gaits = gaits;
     pass.counts = count ? [count] : countsOf(pass, phase.pace);
-    pass.holds = pass.route.sections.flatMap((section, at) =>
-      section.posture ? [holdOf(pass, at, phase)] : [],
+    const {sections: own} = pass.route;
+    const all = [
+      passes[index - 1]?.route.sections.slice(-1)[0],
+      ...own,
+      passes[index + 1]?.route.sections[0],
+    ];
+    pass.holds = own.flatMap((section, at) =>
+      section.posture ? [holdOf(pass, at, [all[at], all[at + 2]], phase)] : [],
     );
   });
   return {phase, bridges: joins.filter(join => join.toM > join.fromM)};

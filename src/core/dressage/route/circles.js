@@ -130,7 +130,7 @@ function halfCirclePieces(from, to, side, {arenaLengthM, minRadiusM}) {
 export function halfCircle(setting, side) {
   const {from, to} = setting;
   const {pieces, reason} = halfCirclePieces(from, to, side, setting);
-  return reason ? {reason} : {sections: [{side, letter: to, pieces}]};
+  return reason ? {reason} : {sections: [{side, pieces}]};
 }
 
 export function halfCircleReturn(setting, side) {
@@ -152,5 +152,5 @@ export function halfCircleReturn(setting, side) {
   return turnSizeDeg(backDeg, back.headingDeg) > MAX_RETURN_DEG ||
     back.lengthM < 4
     ? {reason: 'too-short'}
-    : {sections: [{side, letter: to, pieces: [...pieces, back]}]};
+    : {sections: [{side, pieces: [...pieces, back]}]};
 }

@@ -63,6 +63,7 @@ function layOut(setting, side) {
   if (pieces.some(touchesBoards)) {
     return {side, fault: {reason: 'leaves-arena'}};
   }
+  sections[sections.length - 1].letter = setting.to;
   const position = fieldOf(setting.step, 'position');
   const held = section => ({
     ...section,

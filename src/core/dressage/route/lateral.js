@@ -73,7 +73,7 @@ function sideways(postureFor, from, to, axisDeg, arenaLengthM) {
 
 function heldOnLine({from, to, arenaLengthM}, side, posture) {
   const pieces = [insideStraight(from, to, arenaLengthM)];
-  return {sections: [{side, letter: to, posture, pieces}]};
+  return {sections: [{side, posture, pieces}]};
 }
 
 function positionOnLine(setting, side) {
