@@ -8,6 +8,7 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|uuid|d3-[a-z]+)/)',
   ],

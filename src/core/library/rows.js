@@ -1,4 +1,4 @@
-import {totalMinutes} from '../plans';
+import {totalMinutes} from '../plans/exercises';
 import {linkedIdsOf} from './links';
 
 const DETAILS = {
