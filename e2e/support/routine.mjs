@@ -20,7 +20,10 @@ export const selectRow = (page, number) =>
 /** Chooses a movement from the recent ones, or else by way of its group. */
 export const chooseMovement = async (page, group, name) => {
   await library(page).waitFor();
-  const recent = button(library(page).getByRole('group', {name: 'Recent'}), name);
+  const recent = button(
+    library(page).getByRole('group', {name: 'Recent'}),
+    name,
+  );
   if (await recent.count()) {
     await recent.tap();
     return;

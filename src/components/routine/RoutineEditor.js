@@ -18,7 +18,7 @@ const SIDE_BY_SIDE_FROM_PX = 700;
 const LIST_WIDTH_PX = 420;
 // Below this, as with the keyboard up, the arena gives its room to the list.
 const ARENA_FROM_PX = 520;
-const LARGE_TITLE_FROM_PX = 720;
+const TALL_FROM_PX = 720;
 
 /** `request.stepIndex` is a step that another screen asks to have shown. */
 export const RoutineEditor = ({request}) => {
@@ -40,7 +40,11 @@ export const RoutineEditor = ({request}) => {
 
   const {panel, step, index, selectedIndex} = entry;
   const isWide = widthPx >= SIDE_BY_SIDE_FROM_PX;
-  const hasRoom = heightPx >= ARENA_FROM_PX;
+  const isTall = display.height >= TALL_FROM_PX;
+  const showsArena =
+    panel === 'library'
+      ? heightPx >= TALL_FROM_PX
+      : !panel && heightPx >= ARENA_FROM_PX;
   const listWidthPx = isWide ? Math.min(LIST_WIDTH_PX, widthPx / 2) : widthPx;
   const ridesOn = Boolean(panel) && !step?.to;
   const shown = {
@@ -64,13 +68,9 @@ export const RoutineEditor = ({request}) => {
       <View style={styles.row} onLayout={onLayout}>
         <View style={{width: listWidthPx}}>
           <EditorBar />
-          {!panel && (
-            <>
-              <TitleInput compact={display.height < LARGE_TITLE_FROM_PX} />
-              <RoutineSummary />
-            </>
-          )}
-          {!isWide && hasRoom && panel !== 'step' && arena}
+          {!panel && <TitleInput compact={!isTall} />}
+          {(!panel || (isTall && panel === 'step')) && <RoutineSummary />}
+          {!isWide && showsArena && <View style={styles.above}>{arena}</View>}
           <View style={styles.fill}>
             <StepList
               selectedIndex={shown.index}
@@ -94,5 +94,6 @@ export const RoutineEditor = ({request}) => {
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
+  above: {paddingBottom: space.xs},
   beside: {flex: 1, paddingVertical: space.lg},
 });

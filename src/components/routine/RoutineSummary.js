@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
   },
   figures: {flex: 1, columnGap: space.lg},
 });

@@ -21,6 +21,7 @@ import {
   isBlocked,
   placeOf,
   sizeThatFits,
+  suitsLine,
   withPoint,
 } from './offers';
 
@@ -56,7 +57,7 @@ function endingElsewhere(at) {
     travels(step.movementKey) &&
     sortBy(lettersOf(place.arena), letter => distance(letter, end))
       .map(({name}) => withPoint(step, 'to', name, place))
-      .find(moved => ridesWell(moved, place));
+      .find(moved => ridesWell(moved, place) && suitsLine(moved, place.arena));
   return better && replacing(at, 'endAt', [better], {letter: better.to});
 }
 
@@ -138,7 +139,9 @@ const FIXES = {
     const joined = withPoint(step, 'from', endOf(steps[index - 1]), place);
     return [
       link && replacing(at, 'addLink', [...link, step]),
-      ridesWell(joined, place) && replacing(at, 'startThere', [joined]),
+      ridesWell(joined, place) &&
+        suitsLine(joined, place.arena) &&
+        replacing(at, 'startThere', [joined]),
     ];
   },
   'about-turn': at => [otherWayRound(at) || endingElsewhere(at)],

@@ -3,6 +3,7 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import {POSITIONS} from '../../constants/enumerations';
 import {LIMITS} from '../../constants/limits';
 import {
   arenaSize,
@@ -124,6 +125,24 @@ export function withPoint(step, slot, name, place) {
   );
 }
 
+/**
+ * Whether the line is the kind that the movement is ridden on. The ride allows
+ * more, but shoulder-in on a diagonal, or a diagonal down the wall, is a mis-tap.
+ */
+export function suitsLine({movementKey, from, to}, arena) {
+  const [start, end] = [from, to].map(name => pointOf(name, arena));
+  const {group, shape} = movementOf(movementKey);
+  const slants = start.x !== end.x && start.y !== end.y;
+  if (movementKey === 'diagonal') {
+    return slants;
+  }
+  const keepsSquare =
+    POSITIONS.includes(movementKey) ||
+    shape === 'zig-zag' ||
+    (group === 'figures' && shape !== 'half-circle-return');
+  return !(keepsSquare && slants);
+}
+
 function offerOf(step, slot, name, place) {
   const {arena, before} = place;
   const isAt = other => isSamePoint(name, step[other], arena);
@@ -139,7 +158,7 @@ function offerOf(step, slot, name, place) {
   const {problems} = checkAt(moved, place);
   const aboutTheLine = ({code}) =>
     LINE_ADVICE.includes(code) || (code === 'gap' && slot === 'from');
-  return problems.some(({blocking}) => blocking)
+  return problems.some(({blocking}) => blocking) || !suitsLine(moved, arena)
     ? null
     : {advised: !problems.some(aboutTheLine)};
 }

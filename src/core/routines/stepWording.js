@@ -46,7 +46,7 @@ export function pointName(name, t) {
 // Arrows join the points: "from" and "to" would have to agree with each one's wording.
 function whereOf(step, t) {
   const names = pointNamesOf(step).filter(
-    (name, index, all) => name !== all[index - 1],
+    (name, index, all) => name && name !== all[index - 1],
   );
   return names.length === 1 && names[0].length === 1
     ? t('step.atLetter', {letter: names[0]})

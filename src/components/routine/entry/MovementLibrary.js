@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {
   MOVEMENT_GROUPS,
@@ -47,23 +47,20 @@ export const MovementLibrary = ({
         <IconButton icon={X} label={t('common.close')} onPress={close} />
       </View>
       {!query && (
-        <View role="group" aria-label={t('routine.showGroup')}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.groups}>
-            {MOVEMENT_GROUPS.map(each => (
-              <Chip
-                key={each}
-                role="checkbox"
-                label={t(`routine.groups.${each}`)}
-                selected={each === group}
-                onPress={() => setGroup(each === group ? null : each)}
-                style={styles.group}
-              />
-            ))}
-          </ScrollView>
+        <View
+          role="group"
+          aria-label={t('routine.showGroup')}
+          style={styles.groups}>
+          {MOVEMENT_GROUPS.map(each => (
+            <Chip
+              key={each}
+              role="checkbox"
+              label={t(`routine.groups.${each}`)}
+              selected={each === group}
+              onPress={() => setGroup(each === group ? null : each)}
+              style={styles.group}
+            />
+          ))}
         </View>
       )}
       <FlatList
@@ -102,7 +99,13 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   search: {flex: 1},
-  groups: {gap: 6, paddingHorizontal: space.lg, paddingBottom: space.sm},
-  group: {maxWidth: undefined, paddingHorizontal: space.md},
+  groups: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  group: {flexGrow: 1, paddingHorizontal: 10},
   sections: {paddingHorizontal: space.lg},
 });

@@ -12,8 +12,8 @@ import {
 } from '../../../core/routines';
 import {useRoutine} from '../../../hooks/useRoutine';
 import {Notice} from '../../Notice';
-import {SegmentedControl} from '../../SegmentedControl';
 import {RoutineArena} from '../RoutineArena';
+import {KindTabs} from './KindTabs';
 import {PointSlots} from './PointSlots';
 import {PointTargets} from './PointTargets';
 
@@ -74,16 +74,9 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
           />
         )}
       />
-      <SegmentedControl
-        hideLabel
-        label={t('routine.pointKind')}
-        options={POINT_KINDS.map(value => ({
-          value,
-          label: t(`routine.pointKinds.${value}`),
-        }))}
+      <KindTabs
         value={kind}
         onChange={value => setPicking({slot, kind: value})}
-        style={styles.kinds}
       />
     </View>
   );
@@ -92,5 +85,4 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   notice: {marginHorizontal: space.lg, marginTop: space.sm},
-  kinds: {paddingHorizontal: space.lg},
 });

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
 import {describeStep, placeOf} from '../../../core/routines';
+import {formatClock} from '../../../core/typedValues';
 import {useRoutine} from '../../../hooks/useRoutine';
 import {ActionBar} from '../../ActionBar';
 import {AppText} from '../../AppText';
@@ -16,6 +17,8 @@ import {StepProblems} from '../StepProblems';
 import {MoreOptionsSheet} from './MoreOptionsSheet';
 import {Panel} from './Panel';
 import {StepOptions} from './StepOptions';
+
+const LARGE_UP_TO_CHARS = 22;
 
 /**
  * One step's fields. The picker (`children`) and the buttons stand at the foot,
@@ -32,7 +35,10 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
     : [];
   const number = t('routine.movementNumber', {number: index + 1});
   const facts = planned
-    ? [t('common.seconds', {value: planned.seconds}), words.rein]
+    ? [
+        formatClock(planned.seconds),
+        words.titleOnRein === words.title && words.rein,
+      ]
     : [];
   const fieldProps = {
     step,
@@ -52,8 +58,15 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
             {[number, ...facts].filter(Boolean).join(' · ')}
           </AppText>
           <View style={styles.title}>
-            <AppText variant="heading" numberOfLines={2} style={styles.shrinks}>
-              {words.title}
+            <AppText
+              variant={
+                words.titleOnRein.length > LARGE_UP_TO_CHARS
+                  ? 'strong'
+                  : 'heading'
+              }
+              numberOfLines={2}
+              style={styles.shrinks}>
+              {words.titleOnRein}
             </AppText>
             <ChevronDown size={20} color={colours.muted} aria-hidden />
           </View>
@@ -107,7 +120,12 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   heading: {flex: 1},
-  title: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  title: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   shrinks: {flexShrink: 1},
   scroll: {flexGrow: 0},
   options: {gap: 6, paddingHorizontal: space.lg},

@@ -14,12 +14,17 @@ export const StepCard = ({step, index, planned, ...rest}) => {
   const line =
     words.titleOnRein === words.title
       ? words.summary
-      : `${words.summary} · ${words.rein}`;
+      : `${words.summary} · ${t(`routine.reins.${planned.rein}`)}`;
   return (
     <ListRow
       title={words.title}
       subtitle={words.note ? `${line}\n${words.note}` : line}
-      label={[`${number}. ${words.title}`, line, words.note, seconds]
+      label={[
+        `${number}. ${words.titleOnRein}`,
+        words.summary,
+        words.note,
+        seconds,
+      ]
         .filter(Boolean)
         .join(', ')}
       barColour={colours.gait[words.gait]}
