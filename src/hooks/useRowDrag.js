@@ -31,7 +31,7 @@ export const useRowDrag = ({listRef, layout, onMove}) => {
           : Math.max(0, wantedPx - lowestPx + EDGE_PX);
       if (pullPx && Math.abs(held.movedPx) > EDGE_PX / 3) {
         const stepPx = clamp(
-          pullPx / 4,
+          pullPx / 6,
           -FASTEST_PX_PER_FRAME,
           FASTEST_PX_PER_FRAME,
         );

@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,12 +10,33 @@ import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
 
+const Buttons = memo(({stepCount, isBlocked, actions}) => {
+  const {t} = useTranslation();
+  const isEmpty = !stepCount;
+  return (
+    <ActionBar>
+      <Button
+        variant={isEmpty ? 'primary' : 'secondary'}
+        icon={Plus}
+        label={t('routine.add')}
+        onPress={() => actions.insertAt(stepCount)}
+      />
+      <Button
+        variant={isEmpty ? 'secondary' : 'primary'}
+        icon={Play}
+        label={t('routine.play')}
+        disabled={isEmpty || isBlocked}
+        onPress={() => actions.play(0)}
+      />
+    </ActionBar>
+  );
+});
+
 export const PlayBar = ({actions}) => {
   const {t} = useTranslation();
   const {steps, ride} = useRoutine();
   const insets = useSafeAreaInsets();
   const blocking = ride.problems.filter(problem => problem.blocking);
-  const isEmpty = !steps.length;
   const lacksLetters = blocking.every(({code}) => code === 'missing-letter');
 
   return (
@@ -36,21 +58,11 @@ export const PlayBar = ({actions}) => {
           style={styles.reason}
         />
       )}
-      <ActionBar>
-        <Button
-          variant={isEmpty ? 'primary' : 'secondary'}
-          icon={Plus}
-          label={t('routine.add')}
-          onPress={() => actions.insertAt(steps.length)}
-        />
-        <Button
-          variant={isEmpty ? 'secondary' : 'primary'}
-          icon={Play}
-          label={t('routine.play')}
-          disabled={isEmpty || blocking.length > 0}
-          onPress={() => actions.play(0)}
-        />
-      </ActionBar>
+      <Buttons
+        stepCount={steps.length}
+        isBlocked={blocking.length > 0}
+        actions={actions}
+      />
     </View>
   );
 };

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {fitArena} from '../../core/drawing';
 import {
   PICKER_INSET_PX,
@@ -16,8 +16,13 @@ import {Drawing} from '../arena';
 
 const HORSE_PX = 34;
 const LOOKS = {
-  plain: {marginPx: 26, insetPx: 0, tallestPx: 180},
-  picker: {marginPx: 39, insetPx: PICKER_INSET_PX, tallestPx: 204},
+  plain: {marginPx: 26, insetPx: 0, leastPx: 140, heightShare: 0.22},
+  picker: {
+    marginPx: 39,
+    insetPx: PICKER_INSET_PX,
+    leastPx: 172,
+    heightShare: 0.26,
+  },
 };
 
 /**
@@ -30,7 +35,10 @@ export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
   const {arena} = ride;
   const [measured, onLayout] = useSize();
   const isPicker = Boolean(renderTargets);
-  const {marginPx, insetPx, tallestPx} = LOOKS[isPicker ? 'picker' : 'plain'];
+  const {marginPx, insetPx, leastPx, heightShare} =
+    LOOKS[isPicker ? 'picker' : 'plain'];
+  const display = useWindowDimensions();
+  const tallestPx = Math.max(display.height * heightShare, leastPx);
   const lyingPx =
     widthPx && Math.min(lyingHeightPx(arena, widthPx, marginPx), tallestPx);
 

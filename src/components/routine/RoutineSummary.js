@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
@@ -8,12 +9,25 @@ import {usePatchRoutine, useRoutine} from '../../hooks/useRoutine';
 import {Figures} from '../Figures';
 import {SegmentedControl} from '../SegmentedControl';
 
+const ArenaChoice = memo(({arena}) => {
+  const {t} = useTranslation();
+  const patch = usePatchRoutine();
+  const choices = useChoices();
+  return (
+    <SegmentedControl
+      hideLabel
+      label={t('fields.arena')}
+      options={choices.arena}
+      value={arena}
+      onChange={value => patch({arena: value})}
+    />
+  );
+});
+
 export const RoutineSummary = () => {
   const {t} = useTranslation();
   const {ride} = useRoutine();
   const targetSec = useDocument(item => item.freestyle && item.targetSec);
-  const patch = usePatchRoutine();
-  const choices = useChoices();
   const total = {
     label: t('routine.time'),
     value: formatClock(ride.totalSec),
@@ -27,13 +41,7 @@ export const RoutineSummary = () => {
   return (
     <View style={styles.row}>
       <Figures figures={[total, second]} style={styles.figures} />
-      <SegmentedControl
-        hideLabel
-        label={t('fields.arena')}
-        options={choices.arena}
-        value={ride.arena}
-        onChange={arena => patch({arena})}
-      />
+      <ArenaChoice arena={ride.arena} />
     </View>
   );
 };

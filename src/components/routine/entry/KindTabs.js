@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
@@ -6,7 +7,7 @@ import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';
 
 /** Which points the arena offers. Quieter than a segmented control, as it changes nothing in the step. */
-export const KindTabs = ({value, onChange}) => {
+export const KindTabs = memo(({value, onChange}) => {
   const {t} = useTranslation();
   return (
     <View
@@ -31,7 +32,7 @@ export const KindTabs = ({value, onChange}) => {
       ))}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

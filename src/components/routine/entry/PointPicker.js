@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
@@ -36,6 +36,10 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
       POINT_KINDS[0],
   });
   const [{slot, kind}, setPicking] = useState(() => opening(lastSlot));
+  const showKind = useCallback(
+    value => setPicking(now => ({...now, kind: value})),
+    [],
+  );
   const points = offeredPoints(step, slot, kind, place);
 
   const pick = name => {
@@ -74,10 +78,7 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
           />
         )}
       />
-      <KindTabs
-        value={kind}
-        onChange={value => setPicking({slot, kind: value})}
-      />
+      <KindTabs value={kind} onChange={showKind} />
     </View>
   );
 };

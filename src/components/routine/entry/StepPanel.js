@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
@@ -20,6 +20,25 @@ import {StepOptions} from './StepOptions';
 
 const LARGE_UP_TO_CHARS = 22;
 
+const Buttons = memo(({isWhole, index, actions}) => {
+  const {t} = useTranslation();
+  return (
+    <ActionBar>
+      <Button
+        variant="secondary"
+        label={t(isWhole ? 'common.done' : 'common.cancel')}
+        onPress={actions.close}
+      />
+      <Button
+        icon={Plus}
+        label={t('routine.next')}
+        disabled={!isWhole}
+        onPress={() => actions.addAt(index + 1)}
+      />
+    </ActionBar>
+  );
+});
+
 /**
  * One step's fields. The picker (`children`) and the buttons stand at the foot,
  * under the thumb, and so stay still when a field appears above them.
@@ -28,18 +47,24 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
   const {t} = useTranslation();
   const {ride} = useRoutine();
   const [showsMore, setShowsMore] = useState(false);
+  const scroll = useRef(null);
   const planned = step.to ? ride.steps[index] : null;
   const words = describeStep(step, planned, t);
   const problems = planned
     ? ride.problems.filter(({stepIndex}) => stepIndex === index)
     : [];
   const number = t('routine.movementNumber', {number: index + 1});
-  const facts = planned
+  const facts = planned?.sound
     ? [
         formatClock(planned.seconds),
         words.titleOnRein === words.title && words.rein,
       ]
     : [];
+  // On a small phone a fault may push the fields out of sight, but advice may not.
+  const showWhatMatters = () =>
+    planned?.sound === false
+      ? scroll.current?.scrollTo({y: 0, animated: false})
+      : scroll.current?.scrollToEnd({animated: false});
   const fieldProps = {
     step,
     planned,
@@ -77,7 +102,11 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
           onPress={() => setShowsMore(true)}
         />
       </View>
-      <ScrollView style={styles.scroll} contentContainerStyle={styles.options}>
+      <ScrollView
+        ref={scroll}
+        onContentSizeChange={showWhatMatters}
+        style={styles.scroll}
+        contentContainerStyle={styles.options}>
         {problems.length > 0 && <StepProblems problems={problems} />}
         {step.movementKey === 'custom' && (
           <Button
@@ -90,19 +119,7 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
         <StepOptions {...fieldProps} />
       </ScrollView>
       {children}
-      <ActionBar>
-        <Button
-          variant="secondary"
-          label={t(step.to ? 'common.done' : 'common.cancel')}
-          onPress={actions.close}
-        />
-        <Button
-          icon={Plus}
-          label={t('routine.next')}
-          disabled={!step.to}
-          onPress={() => actions.addAt(index + 1)}
-        />
-      </ActionBar>
+      <Buttons isWhole={Boolean(step.to)} index={index} actions={actions} />
       {showsMore && (
         <MoreOptionsSheet {...fieldProps} onClose={() => setShowsMore(false)} />
       )}

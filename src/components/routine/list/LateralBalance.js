@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES} from '../../../constants/enumerations';
@@ -8,13 +10,8 @@ import {AppText} from '../../AppText';
 import {Card} from '../../Card';
 
 /** Each lateral movement's metres, as bars that grow left and right from the middle. */
-export const LateralBalance = () => {
+const Bars = memo(({totals}) => {
   const {t} = useTranslation();
-  const routine = useRoutine();
-  const totals = lateralMetres(routine, routine.ride);
-  if (!totals.length) {
-    return null;
-  }
   const mostM = Math.max(...totals.flatMap(each => [each.leftM, each.rightM]));
   const metres = value => t('common.metres', {value: Math.round(value)});
 
@@ -65,6 +62,12 @@ export const LateralBalance = () => {
       })}
     </Card>
   );
+}, isEqual);
+
+export const LateralBalance = () => {
+  const routine = useRoutine();
+  const totals = lateralMetres(routine, routine.ride);
+  return totals.length ? <Bars totals={totals} /> : null;
 };
 
 const styles = StyleSheet.create({

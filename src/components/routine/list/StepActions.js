@@ -2,20 +2,17 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {useRoutine} from '../../../hooks/useRoutine';
 import {Button} from '../../Button';
 import {IconButton} from '../../IconButton';
-import {StepMenu} from './StepMenu';
 
 /** The buttons of the selected row. */
-export const StepActions = ({index, actions}) => {
+export const StepActions = ({index, actions, onMenu}) => {
   const {t} = useTranslation();
   const {steps, ride} = useRoutine();
-  const [showsMenu, setShowsMenu] = useState(false);
   return (
     <View style={styles.row}>
       <Button
@@ -46,15 +43,8 @@ export const StepActions = ({index, actions}) => {
       <IconButton
         icon={Ellipsis}
         label={t('routine.moreActions')}
-        onPress={() => setShowsMenu(true)}
+        onPress={() => onMenu(index)}
       />
-      {showsMenu && (
-        <StepMenu
-          index={index}
-          actions={actions}
-          onClose={() => setShowsMenu(false)}
-        />
-      )}
     </View>
   );
 };

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours} from '../../../constants/theme';
@@ -5,12 +6,23 @@ import {describeStep} from '../../../core/routines';
 import {AppText} from '../../AppText';
 import {ListRow} from '../../ListRow';
 
+const SHORT_PHRASE_CHARS = 17;
+
+// A line breaks between "10 m" and "Right lead", never inside them.
+const keepingPhrases = line =>
+  line.replace(/[^·→ ][^·→]*[^·→ ]/g, phrase =>
+    phrase.length <= SHORT_PHRASE_CHARS
+      ? phrase.replace(/ /g, '\u00A0')
+      : phrase,
+  );
+
 /** A step's number, movement, pace, letters and seconds. */
 export const StepCard = ({step, index, planned, ...rest}) => {
   const {t} = useTranslation();
   const words = describeStep(step, planned, t);
   const number = index + 1;
-  const seconds = t('common.seconds', {value: planned.seconds});
+  const seconds =
+    planned.sound && t('common.seconds', {value: planned.seconds});
   const line =
     words.titleOnRein === words.title
       ? words.summary
@@ -18,7 +30,7 @@ export const StepCard = ({step, index, planned, ...rest}) => {
   return (
     <ListRow
       title={words.title}
-      subtitle={words.note ? `${line}\n${words.note}` : line}
+      subtitle={[keepingPhrases(line), words.note].filter(Boolean).join('\n')}
       label={[
         `${number}. ${words.titleOnRein}`,
         words.summary,
@@ -34,9 +46,11 @@ export const StepCard = ({step, index, planned, ...rest}) => {
         </AppText>
       }
       trailing={
-        <AppText variant="strong" tone={planned.sound ? 'ink' : 'muted'}>
-          {seconds}
-        </AppText>
+        seconds ? (
+          <AppText variant="strong">{seconds}</AppText>
+        ) : (
+          <CircleAlert size={20} color={colours.danger} aria-hidden />
+        )
       }
       {...rest}
     />

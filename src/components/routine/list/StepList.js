@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
@@ -10,6 +10,7 @@ import {EmptyState} from '../../EmptyState';
 import {RoutineSettings} from '../settings/RoutineSettings';
 import {DraggedRow} from './DraggedRow';
 import {LateralBalance} from './LateralBalance';
+import {StepMenu} from './StepMenu';
 import {StepRow} from './StepRow';
 
 const USUAL_ROW_PX = 68;
@@ -26,6 +27,7 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
   );
   const {drag, dragged} = useRowDrag({listRef, layout, onMove: actions.move});
   const problems = useMemo(() => groupBy(ride.problems, 'stepIndex'), [ride]);
+  const [menuIndex, setMenuIndex] = useState(null);
   const isCovered = panel === 'library';
 
   useEffect(() => reveal(selectedIndex), [reveal, selectedIndex, panel]);
@@ -45,6 +47,7 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
         isDragged={dragged?.index === index}
         onPress={panel || isSelected ? actions.edit : actions.select}
         onHeight={layout.measureRow}
+        onMenu={setMenuIndex}
         actions={actions}
         drag={drag}
       />
@@ -82,6 +85,13 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
         {...listProps}
       />
       {dragged && <DraggedRow index={dragged.index} drag={drag} />}
+      {steps[menuIndex] && (
+        <StepMenu
+          index={menuIndex}
+          actions={actions}
+          onClose={() => setMenuIndex(null)}
+        />
+      )}
     </View>
   );
 };

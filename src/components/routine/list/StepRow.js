@@ -17,6 +17,7 @@ const Row = ({
   isDragged,
   onPress,
   onHeight,
+  onMenu,
   actions,
   drag,
 }) => (
@@ -33,7 +34,9 @@ const Row = ({
       onPress={() => onPress(index)}
       control={<RowHandle index={index} drag={drag} />}>
       {problems && <StepProblems problems={problems} style={styles.problems} />}
-      {showsActions && <StepActions index={index} actions={actions} />}
+      {showsActions && (
+        <StepActions index={index} actions={actions} onMenu={onMenu} />
+      )}
     </StepCard>
   </View>
 );
