@@ -130,8 +130,8 @@ test('points between letters and on a quarter line are tapped and read in words'
   await openItem(page, routineOf('Points', TO_H));
   await startAdding(page, 'Walk', 'Medium walk');
   await radio(page, 'In between').tap();
-  await button(points(page), 'Between S and H').tap();
-  await expect(row(page, 2)).toContainText('H → between S and H');
+  await button(points(page), 'Between E and S').tap();
+  await expect(row(page, 2)).toContainText('H → between E and S');
 
   await radio(page, /^Via/).tap();
   await button(points(page), 'S').tap();
