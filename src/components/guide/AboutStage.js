@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
-import {lateralFigures} from '../../core/guide';
+import {lateralFigures} from '../../core/playback';
 import {movementName} from '../../core/routines';
 import {useLoopSec} from '../../hooks/useLoopSec';
 import {AppText} from '../AppText';
@@ -25,6 +25,7 @@ export const AboutStage = ({demonstration, phase, size}) => {
       <LoopingHorse
         {...{demonstration, sec, size}}
         alongM={4.3}
+        shiftM={openSide === 'left' ? -0.15 : 0.15}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />
       <Figures

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
-import {lateralFigures} from '../../core/guide';
+import {lateralFigures} from '../../core/playback';
 import {useLoopSec} from '../../hooks/useLoopSec';
 import {AppText} from '../AppText';
 import {LoopingHorse} from './LoopingHorse';
@@ -10,6 +10,8 @@ const FIGURES_PX = 44;
 // A horse at its widest, with the wall beside it.
 const ACROSS_M = 2.75;
 const ALONG_M = 3.7;
+// A slanting horse reaches further with its head than with its tail.
+const NOSE_ROOM = 0.16;
 
 /** One of two horses side by side, over its measures. */
 export const HalfStage = ({demonstration, phase, size, label, testID}) => {
@@ -22,6 +24,10 @@ export const HalfStage = ({demonstration, phase, size, label, testID}) => {
       <LoopingHorse
         {...{demonstration, sec, label}}
         size={{widthPx, heightPx}}
+        shiftM={
+          (demonstration.pose.hips.x - demonstration.pose.shoulders.x) *
+          NOSE_ROOM
+        }
         alongM={Math.max(ALONG_M, (ACROSS_M * heightPx) / widthPx)}
       />
       <View style={[styles.figures, {width: widthPx}]}>

@@ -1,20 +1,29 @@
 import {StyleSheet, View} from 'react-native';
+import {MAX_VIEW_ACROSS_M} from '../../core/guide';
 import {CloseUp} from '../simulation';
 
 // The camera hangs behind the saddle, and a horse has more in front of that than behind.
 const DROP_M = 0.17;
 
-/** A demonstration's close-up, showing `alongM` of ground from top to bottom. */
+/**
+ * A demonstration's close-up, showing `alongM` of ground from top to bottom. The horse stands
+ * `dropM` below the camera's centre and `shiftM` to its right.
+ */
 export const LoopingHorse = ({
   demonstration,
   label,
   size,
   alongM,
   dropM = DROP_M,
+  shiftM = 0,
   ...rest
 }) => {
-  const {widthPx, heightPx} = size;
+  const {heightPx} = size;
   const pxPerM = heightPx / alongM;
+  const widthPx = Math.min(
+    size.widthPx,
+    Math.floor(MAX_VIEW_ACROSS_M * pxPerM),
+  );
   return (
     <View
       accessible
@@ -27,6 +36,7 @@ export const LoopingHorse = ({
         widthPx={widthPx}
         heightPx={Math.round(heightPx + 2 * dropM * pxPerM)}
         pxPerM={pxPerM}
+        shiftPx={shiftM * pxPerM}
         showsLetter={false}
         {...rest}
       />
@@ -34,4 +44,6 @@ export const LoopingHorse = ({
   );
 };
 
-const styles = StyleSheet.create({frame: {overflow: 'hidden'}});
+const styles = StyleSheet.create({
+  frame: {alignSelf: 'center', overflow: 'hidden'},
+});

@@ -2,8 +2,11 @@ import memoize from 'lodash/memoize';
 import {lateralAt, planRide, poseAt, printsAt} from '../dressage';
 import {insideOf, topicOf} from './topics';
 
-// Long enough for two strides of the slowest gait.
-const LOOK_BACK_SEC = 3;
+// Longer than a stride of the slowest gait.
+const STRIDE_AT_MOST_SEC = 1.5;
+
+/** A wider view of a slanting line would show the wall or the centre line jump as it loops. */
+export const MAX_VIEW_ACROSS_M = 6.4;
 
 const idOf = ({key, side, gait, fault}) => [key, side, gait, fault].join();
 
@@ -18,9 +21,14 @@ function plan({key, side, gait, fault}) {
   // Loops start on the same footfall, which keeps two horses in step.
   const hoof =
     gait === 'canter' && insideOf({key, side}) === 'right' ? 'RH' : 'LH';
-  const [first, next] = printsAt(ride, ride.totalSec * 0.6, LOOK_BACK_SEC)
-    .filter(print => print.hoof === hoof)
-    .slice(-2);
+  const middleSec = ride.totalSec / 2;
+  const prints = printsAt(
+    ride,
+    middleSec + STRIDE_AT_MOST_SEC,
+    2 * STRIDE_AT_MOST_SEC,
+  ).filter(print => print.hoof === hoof);
+  const index = prints.findIndex(({landedSec}) => landedSec > middleSec);
+  const [first, next] = prints.slice(index - 1);
   return {
     id: idOf({key, side, gait, fault}),
     key,

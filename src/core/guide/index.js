@@ -1,8 +1,7 @@
 export {AIDS, aidShapes, sideOfAid} from './aidMarks';
-export {demonstrate} from './demonstration';
+export {MAX_VIEW_ACROSS_M, demonstrate} from './demonstration';
 export {exerciseDiagram} from './exerciseDiagram';
 export {LATERAL_EXERCISES, builtInRoutine} from './exercises';
-export {lateralFigures} from './figures';
 export {
   TOPIC_KEYS,
   confusedPairs,

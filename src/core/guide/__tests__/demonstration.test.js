@@ -3,14 +3,15 @@ import {SIDES} from '../../../constants/enumerations';
 import i18n from '../../../i18n';
 import {HOOVES} from '../../drawing';
 import {poseAt} from '../../dressage';
+import {lateralFigures} from '../../playback';
 import {aidMarks} from '../aidMarks';
 import {
   AIDS,
+  MAX_VIEW_ACROSS_M,
   TOPIC_KEYS,
   confusedPairs,
   demonstrate,
   gaitsFor,
-  lateralFigures,
   topicKeyFor,
   topicOf,
 } from '..';
@@ -44,6 +45,19 @@ test('every loop ends as it began, one stride on', () => {
   });
 });
 
+test('a slanting loop never brings the wall or the centre line into view', () => {
+  const slanting = EVERY_LOOP.filter(
+    ({key}) => topicOf(key).facts.line === 'slant',
+  );
+  slanting.forEach(each =>
+    [0, 1].forEach(phase => {
+      const {x} = poseAtPhase(demonstrate(each), phase);
+      const clearM = Math.min(...[0, 10, 20].map(lineX => Math.abs(x - lineX)));
+      expect(clearM).toBeGreaterThan(MAX_VIEW_ACROSS_M / 2 + 0.2);
+    }),
+  );
+});
+
 test('any two horses in one gait are in step', () => {
   const anyLoop = fc.constantFrom(...EVERY_LOOP);
   // In canter the same beat falls on the other legs when the leads differ.
@@ -69,7 +83,7 @@ test('any two horses in one gait are in step', () => {
   );
 });
 
-// As a rider would say it. Hoof lines are listed from the horse's left to its right.
+// As a rider would say it: the wall's side, bend, tracks, the leg that asks, the leftmost hoof.
 describe.each([
   ['shoulder-in', 'left', 'right', 'Left', 3, 'left', 'LF'],
   ['shoulder-in', 'right', 'left', 'Right', 3, 'right', 'LH'],
