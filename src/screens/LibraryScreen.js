@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../components/Button';
@@ -22,7 +22,9 @@ export const LibraryScreen = () => {
   const {t} = useTranslation();
   const openEditor = useOpenEditor();
   const status = useLibraryStore(state => state.status);
-  const isEmpty = useLibraryStore(state => state.rows.length === 0);
+  const isEmpty = useDeferredValue(
+    useLibraryStore(state => state.rows.length === 0),
+  );
   const needsTexts = useLibraryStore(
     state => state.status === 'ready' && !state.textsLoaded,
   );

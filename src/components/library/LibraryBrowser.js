@@ -14,7 +14,8 @@ import {LibraryList} from './LibraryList';
 /** Search and filters over the list of saved items. */
 export const LibraryBrowser = () => {
   const {t} = useTranslation();
-  const {rows, texts, textsLoaded} = useLibraryStore();
+  // Deferred, so that a screen opening over the list is drawn first.
+  const {rows, texts, textsLoaded} = useDeferredValue(useLibraryStore());
   const choices = useChoices();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState({});
