@@ -92,9 +92,10 @@ export const Caption = ({routine, ride, playback}) => {
           </AppText>
         </View>
       ) : null}
-      <View style={[styles.row, styles.ahead]}>
+      <View
+        aria-live={waiting ? 'polite' : 'off'}
+        style={[styles.row, styles.ahead]}>
         <AppText
-          aria-live={waiting ? 'polite' : 'off'}
           variant="caption"
           tone={waiting ? 'accentInk' : 'muted'}
           numberOfLines={1}

@@ -23,12 +23,17 @@ export const MovingView = ({
     height: heightPx,
   };
   return (
-    <Animated.View style={[styles.view, box, style, placed]}>
+    <Animated.View testID={name} style={[styles.view, box, style, placed]}>
       {children}
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  view: {position: 'absolute', pointerEvents: 'none', willChange: 'transform'},
+  view: {
+    position: 'absolute',
+    pointerEvents: 'none', // Browsers then keep the box as a layer of its own; phones do so anyway.
+    willChange: 'transform',
+    contain: 'strict',
+  },
 });

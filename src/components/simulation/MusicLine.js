@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, stageColours} from '../../constants/theme';
 import {musicSectionAt} from '../../core/playback';
+import {sectionName} from '../../core/routines';
 import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
 import {AppText} from '../AppText';
@@ -14,8 +15,10 @@ export const MusicLine = memo(({routine, sec}) => {
   const {t} = useTranslation();
   const shownSec = useShownSec(sec, true);
   const section = musicSectionAt(routine, shownSec);
-  const name = section && (section.name || t('simulation.unnamedMusic'));
-  const {targetSec} = routine;
+  const {musicSections, targetSec} = routine;
+  const name =
+    section && sectionName(musicSections, musicSections.indexOf(section), t);
+
   return (
     <View style={styles.line}>
       <Music

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
@@ -14,6 +15,8 @@ export const ScrubBar = ({routine, ride, playback}) => {
   const [size, onLayout] = useSize();
   const {sec, playing, mode} = playback;
   const shownSec = useShownSec(sec, playing);
+  // In a browser the slider reports a new `value` as a move, which would fight the finger.
+  const [grabbedSec, setGrabbedSec] = useState(null);
   const [time, total] = [shownSec, ride.totalSec].map(formatClock);
   const label = t('simulation.position');
   const valueText = t('simulation.timeOfTotal', {time, total});
@@ -43,10 +46,16 @@ export const ScrubBar = ({routine, ride, playback}) => {
           aria-valuetext={valueText}
           tapToSeek
           maximumValue={ride.totalSec}
-          value={shownSec}
-          onSlidingStart={playback.startScrub}
+          value={grabbedSec ?? shownSec}
+          onSlidingStart={() => {
+            setGrabbedSec(shownSec);
+            playback.startScrub();
+          }}
           onValueChange={playback.scrubTo}
-          onSlidingComplete={playback.endScrub}
+          onSlidingComplete={toSec => {
+            setGrabbedSec(null);
+            playback.endScrub(toSec);
+          }}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"

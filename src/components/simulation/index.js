@@ -3,4 +3,3 @@ export {CloseUp} from './CloseUp';
 export {HeadOn} from './HeadOn';
 export {HoofLegend} from './HoofLegend';
 export {Player} from './Player';
-export {LateralCard} from './LateralCard';

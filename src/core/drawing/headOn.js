@@ -1,3 +1,4 @@
+import {ARENA_WIDTH_M, CENTRE_X} from '../dressage/arena';
 import {RAD_PER_DEG, bearingDeg, leftOfM, mix} from '../dressage/geometry';
 import {HOOVES} from '../dressage/horse';
 import {roundedOutline} from './paths';
@@ -19,6 +20,8 @@ const SHAPES = {
 const LEG_TOP_MM = 1080;
 const LIFT_MM = {F: 260, H: 170};
 const NECK_MM = 750;
+const BOARDS_MM = 700;
+const NEAR_BOARDS_M = 1.6;
 
 /** `centreAt(height)` gives the middle of the shape at each height, so that it can lean. */
 function upright(rows, centreAt) {
@@ -32,6 +35,19 @@ function upright(rows, centreAt) {
     left.push({x: x - row[1], y, sharp: row[2]});
   }
   return roundedOutline(right.concat(left.reverse()));
+}
+
+/** The ground, and the boards if the horse is coming along them: they tell travers from renvers. */
+function groundPath(pose, viewDeg) {
+  'worklet';
+  const ground = `M-${BOARDS_MM} 10H${BOARDS_MM}`;
+  const wallX = pose.x < CENTRE_X ? 0 : ARENA_WIDTH_M;
+  const isAlong = Math.abs(Math.cos(viewDeg * RAD_PER_DEG)) < 0.1;
+  if (!isAlong || Math.abs(pose.x - wallX) > NEAR_BOARDS_M) {
+    return ground;
+  }
+  const side = Math.sign(leftOfM({x: wallX, y: pose.y}, pose, viewDeg));
+  return `${ground}M${side * BOARDS_MM} 10v-480m${side * -16} 0v480`;
 }
 
 /**
@@ -50,6 +66,7 @@ export function drawHeadOn(pose, facingHorse) {
   // Half the true reach: a head that far aside would leave the small picture.
   const headX = chestX + (Math.sin(neckTurn) * NECK_MM) / 2;
   const paths = {
+    ground: groundPath(pose, viewDeg),
     behind:
       upright(SHAPES.quarters, at(across(hips))) +
       upright(SHAPES.barrel, at(0)),
@@ -84,6 +101,10 @@ export function headOnLayers({coat, palette, leftCrosses}) {
       paint: {...edge, fill: palette.hoof[side + end]},
     }));
   return [
+    {
+      path: 'ground',
+      paint: {fill: 'none', stroke: palette.letter, strokeWidth: 24},
+    },
     ...legs('H'),
     {path: 'behind', paint: {fill: palette.farCoat}},
     ...legs('F'),

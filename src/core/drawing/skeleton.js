@@ -1,4 +1,4 @@
-import {RAD_PER_DEG, wrapDeg} from '../dressage/geometry';
+import {RAD_PER_DEG, limit, wrapDeg} from '../dressage/geometry';
 import {
   HOOVES,
   HOOVES_APART_M,
@@ -15,6 +15,8 @@ export const LEG_ROOT_MM = (HOOVES_APART_M / 2) * MM_PER_M;
 
 const SADDLE_MM = SADDLE_TO_HIPS_M * MM_PER_M;
 const BACK_MM = SADDLE_MM + SADDLE_TO_SHOULDERS_M * MM_PER_M;
+// Custom seconds can ask for a stride that no leg could take.
+const REACH_MM = {ahead: 1650, behind: 1950, aside: 1050};
 const NECK_ROOT_MM = 1300;
 const NECK_JOINTS = 4;
 const NECK_MM = {collected: 520, working: 610, stretched: 830};
@@ -82,8 +84,8 @@ function hoofJoints(pose, place) {
     const dx = hoof.x - place.x;
     const dy = hoof.y - place.y;
     const local = joint(
-      dx * sin - dy * cos,
-      -dx * cos - dy * sin,
+      limit(dx * sin - dy * cos, -REACH_MM.aside, REACH_MM.aside),
+      limit(-dx * cos - dy * sin, -REACH_MM.ahead, REACH_MM.behind),
       (hoof.headingDeg - place.headingDeg) * RAD_PER_DEG,
     );
     local.lift = hoof.lift;

@@ -15,4 +15,3 @@ export {
   closeUpScene,
 } from './scenes';
 export {stageLayout} from './stageLayout';
-export {lateralFigures} from './lateralFigures';

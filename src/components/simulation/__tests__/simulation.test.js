@@ -1,0 +1,156 @@
+import Slider from '@react-native-community/slider';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {trigger} from 'react-native-haptic-feedback';
+import {G, Path} from 'react-native-svg';
+import {runOnUIAsync, scheduleOnRN} from 'react-native-worklets';
+import '../../../i18n';
+import {routineOf} from '../../../core/dressage/__tests__/routines';
+import {SimulationScreen} from '../../../screens/SimulationScreen';
+
+const mockNavigation = {addListener: () => () => {}, popTo: jest.fn()};
+jest.mock('@react-navigation/native', () => ({
+  useNavigation: () => mockNavigation,
+  useIsFocused: () => true,
+  useFocusEffect: () => {},
+}));
+
+const mockHanded = [];
+jest.mock('react-native-reanimated', () => {
+  const actual = jest.requireActual('react-native-reanimated');
+  const watched = [
+    'useDerivedValue',
+    'useAnimatedProps',
+    'useAnimatedStyle',
+    'useAnimatedReaction',
+    'useFrameCallback',
+  ].map(name => [
+    name,
+    (...given) => {
+      mockHanded.push(...given.filter(each => typeof each === 'function'));
+      return actual[name](...given);
+    },
+  ]);
+  return {__esModule: true, ...actual, ...Object.fromEntries(watched)};
+});
+
+const LINES = ['collected-trot A F', 'shoulder-in F M', 'collected-trot M C'];
+const pass = ms => {
+  for (let passed = 0; passed < ms; passed += 20) {
+    act(() => jest.advanceTimersByTime(20));
+  }
+};
+
+// The test window is as wide as a tablet, so both views are shown.
+const open = (lines, onRender = () => {}) => {
+  const routine = routineOf(lines, {
+    id: 'r',
+    title: 'Lesson',
+    musicSections: [],
+  });
+  render(
+    <Profiler id="simulation" onRender={onRender}>
+      <SimulationScreen route={{params: {routine, startStepIndex: 1}}} />
+    </Profiler>,
+  );
+};
+const start = onRender => {
+  open(LINES, onRender);
+  fireEvent(screen.getByTestId('stage'), 'layout', {
+    nativeEvent: {layout: {width: 750, height: 800}},
+  });
+  pass(200);
+};
+
+// Reanimated sets itself up on a real timer.
+beforeAll(async () => {
+  await runOnUIAsync(() => {});
+  jest.useFakeTimers();
+});
+
+it('hands the UI thread nothing but worklets', () => {
+  start();
+  const seen = new Set();
+  const isForTheJsThread = each =>
+    each === scheduleOnRN || /dispatchSetState/.test(each.name);
+  const visit = each => {
+    if (
+      typeof each === 'function' &&
+      !seen.has(each) &&
+      !isForTheJsThread(each)
+    ) {
+      seen.add(each);
+      each.__closure?.forEach(visit);
+    }
+  };
+  mockHanded.forEach(visit);
+  const names = [...seen].map(each => each.name);
+  expect(names).toEqual(
+    expect.arrayContaining([
+      'poseAt',
+      'drawHeadOn',
+      'advanceClock',
+      'transformOf',
+    ]),
+  );
+  expect([...seen].filter(each => !each.__workletHash)).toEqual([]);
+});
+
+it('animates only the SVG props that phones can', () => {
+  start();
+  const animated = [Path, G]
+    .flatMap(type => screen.UNSAFE_getAllByType(type))
+    .map(element => element.props.jestAnimatedProps?.value ?? {});
+  expect(new Set(animated.flatMap(Object.keys))).toEqual(
+    new Set(['d', 'transform']),
+  );
+  expect(
+    new Set(
+      animated.flatMap(({transform = []}) => transform.flatMap(Object.keys)),
+    ),
+  ).toEqual(new Set(['translateX', 'translateY', 'rotate', 'scaleY']));
+});
+
+it('renders when the second changes, not for each frame', () => {
+  const onRender = jest.fn();
+  start(onRender);
+  pass(1000);
+  onRender.mockClear();
+  pass(2000);
+  expect(screen.getByTestId('time-gone')).toHaveTextContent('0:09');
+  expect(onRender.mock.calls.length).toBeLessThanOrEqual(6);
+});
+
+it('ticks at each movement under the finger, and speaks the caption', () => {
+  start();
+  const slider = screen.UNSAFE_getByType(Slider);
+  fireEvent(slider, 'slidingStart', 6);
+  [7, 8, 24, 25].forEach(sec => fireEvent(slider, 'valueChange', sec));
+  pass(100);
+  expect(trigger.mock.calls).toEqual([['selection']]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Collected trot. M → C. Last movement',
+  );
+});
+
+it.each([
+  [[], 'Nothing to ride yet', 'Add movements', undefined],
+  [
+    ['collected-trot A F', 'half-pass F M'],
+    "Movement 2 can't be ridden",
+    'Show this movement',
+    1,
+  ],
+])(
+  'says why %j cannot be played and leads to the editor',
+  (lines, title, action, stepIndex) => {
+    open(lines);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', {name: action}));
+    expect(mockNavigation.popTo).toHaveBeenLastCalledWith('RoutineEditor', {
+      id: 'r',
+      stepIndex,
+    });
+  },
+);
