@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
-import {lateralFigures} from '../../core/guide';
+import {lateralFigures} from '../../core/playback';
 import {useShownSec} from '../../hooks/useShownSec';
 import {AppText} from '../AppText';
 import {HeadOn} from './HeadOn';

@@ -15,3 +15,4 @@ export {
   closeUpScene,
 } from './scenes';
 export {stageLayout} from './stageLayout';
+export {lateralFigures} from './lateralFigures';
