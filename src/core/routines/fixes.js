@@ -6,15 +6,22 @@ import sortBy from 'lodash/sortBy';
 import {SIDES} from '../../constants/enumerations';
 import {
   arenaSize,
+  gaitOf,
   lettersOf,
   movementOf,
   pointOf,
   tappablePoints,
 } from '../dressage';
 import {distance} from '../dressage/geometry';
-import {gaitOf} from '../dressage/movements';
-import {flows, isOnTrack, linkBetween, stepsThrough, trackStops} from './links';
-import {endOf, spliceSteps, travels, withGait, withMovement} from './nextStep';
+import {flows, joinsUp, linkBetween} from './links';
+import {
+  endOf,
+  pacesOf,
+  spliceSteps,
+  travels,
+  withGait,
+  withMovement,
+} from './nextStep';
 import {
   LINE_ADVICE,
   checkAt,
@@ -24,6 +31,7 @@ import {
   suitsLine,
   withPoint,
 } from './offers';
+import {isOnTrack, stepsThrough, trackStops} from './track';
 
 const standing = (steps, index, ride) => ({
   steps,
@@ -47,7 +55,12 @@ const ridesWell = (step, place) =>
 /** A change to the step's own fields, if the step can then be ridden. */
 function changing(at, key, fields, values) {
   const step = {...at.step, ...fields};
-  return !isBlocked(step, at.place) && replacing(at, key, [step], values);
+  const differs = Object.keys(fields).some(
+    name => step[name] !== (at.step[name] ?? null),
+  );
+  return (
+    differs && !isBlocked(step, at.place) && replacing(at, key, [step], values)
+  );
 }
 
 function endingElsewhere(at) {
@@ -144,7 +157,22 @@ const FIXES = {
         replacing(at, 'startThere', [joined]),
     ];
   },
-  'about-turn': at => [otherWayRound(at) || endingElsewhere(at)],
+  'about-turn'(at) {
+    const {step, index, place} = at;
+    const canCollect = pacesOf(step)[step.gait]?.includes('collected');
+    const tried = [
+      otherWayRound(at),
+      endingElsewhere(at),
+      canCollect && changing(at, 'collect', {variant: 'collected'}),
+    ];
+    const joins = fix =>
+      fix &&
+      joinsUp(
+        fix.patch.steps.slice(Math.max(0, index - 2), index + 1),
+        place.arena,
+      );
+    return [tried.find(joins)];
+  },
   'too-steep': at => [endingElsewhere(at)],
   'lateral-too-short': at => [endingElsewhere(at)],
   'lateral-lengthened': at => [changing(at, 'collect', {variant: 'collected'})],

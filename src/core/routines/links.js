@@ -1,91 +1,64 @@
-import chunk from 'lodash/chunk';
-import findLast from 'lodash/findLast';
 import last from 'lodash/last';
-import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 import {SIDES} from '../../constants/enumerations';
 import {
-  arenaSize,
-  lettersOf,
+  movementOf,
+  planRide,
+  pointNamesOf,
   pointOf,
   tappablePoints,
   timeStep,
 } from '../dressage';
-import {inwardDeg} from '../dressage/arena';
-import {bearingDeg, signOfSide, wrapDeg} from '../dressage/geometry';
-import {pointNamesOf} from '../dressage/timing';
+import {bearingDeg, wrapDeg} from '../dressage/geometry';
 import {otherSide} from './mirror';
 import {endOf, paceAfter, stepAfter} from './nextStep';
 import {checkAt, isSamePoint} from './offers';
+import {isOnTrack, stepsThrough, trackStops} from './track';
 
 const STRAIGHT_ON_DEG = 45;
 const FACING_C_DEG = 90;
+// The straightest way to the track may end in a corner too tight to ride.
+const WAYS_TRIED = 5;
 // A diagonal is begun just after a short side.
 const DIAGONALS = {left: ['FH', 'HF'], right: ['KM', 'MK']};
 
-export const isOnTrack = (name, arena) =>
-  inwardDeg(pointOf(name, arena), arena) !== null;
+const facingDeg = before => before.headingDeg ?? FACING_C_DEG;
 
 const offDeg = (from, to, headingDeg) =>
   Math.abs(wrapDeg(bearingDeg(from, to) - headingDeg));
 
-/** Metres along the track from one point on it to another, on the given rein. */
-function trackM(from, to, rein, arena) {
-  const {widthM, lengthM} = arenaSize(arena);
-  const lapM = 2 * (widthM + lengthM);
-  const anticlockwiseM = name => {
-    const {x, y} = pointOf(name, arena);
-    return y === 0 || x === widthM ? x + y : lapM - x - y;
-  };
-  const aheadM = (anticlockwiseM(to) - anticlockwiseM(from)) * signOfSide(rein);
-  return (aheadM + lapM) % lapM;
-}
-
-/** The fewest points after `from` that keep a line on the track as far as `to`. */
-export function trackStops(from, to, rein, arena) {
-  const aheadM = name => trackM(from, name, rein, arena);
-  if (aheadM(to) === 0) {
-    return [];
-  }
-  const passed = lettersOf(arena)
-    .filter(({onWall}) => onWall)
-    .map(({name}) => name)
-    .filter(name => aheadM(name) > 0 && aheadM(name) < aheadM(to));
-  const line = {movementKey: 'working-trot', gait: 'trot', from};
-  const stop = findLast(
-    [...sortBy(passed, aheadM), to],
-    name => timeStep({...line, to: name}, {arena}).lengthM === aheadM(name),
-  );
-  return [stop, ...trackStops(stop, to, rein, arena)];
-}
-
-/** Copies of `model` that ride from `from` through `stops`, two stops to a step. */
-export const stepsThrough = (model, from, stops) =>
-  chunk(stops, 2).map((pair, index) => ({
-    ...model,
-    id: null,
-    from: index ? stops[2 * index - 1] : from,
-    via: pair.length > 1 ? pair[0] : null,
-    to: last(pair),
-  }));
-
-/** Where a line through the point, on that heading, meets the track. */
-function trackPointTowards(name, headingDeg, arena) {
+/** The points of the track that lie nearest to a line from the point, the nearest first. */
+function trackPointsTowards(name, headingDeg, arena) {
   if (isOnTrack(name, arena)) {
-    return name;
+    return [name];
   }
   const point = pointOf(name, arena);
   const onTrack = tappablePoints(arena).filter(each =>
     isOnTrack(each.name, arena),
   );
-  return minBy(onTrack, each => offDeg(point, each, headingDeg)).name;
+  return sortBy(onTrack, each => offDeg(point, each, headingDeg))
+    .slice(0, WAYS_TRIED)
+    .map(each => each.name);
 }
 
+/** The way the horse should face as the step begins. In lateral work that is along the arena. */
 function settingOffDeg(step, arena) {
   const [from, next] = pointNamesOf(step).map(name => pointOf(name, arena));
-  return next && next !== from ? bearingDeg(from, next) : FACING_C_DEG;
+  if (!next || next === from) {
+    return FACING_C_DEG;
+  }
+  return movementOf(step.movementKey).lateral && next.y !== from.y
+    ? Math.sign(next.y - from.y) * FACING_C_DEG
+    : bearingDeg(from, next);
 }
+
+/** Whether the steps after the first join up. Only a planned ride shows a turn too tight to round. */
+export const joinsUp = (steps, arena) =>
+  !planRide({arena, steps}).problems.some(
+    ({code, stepIndex}) => code === 'about-turn' && stepIndex > 0,
+  );
 
 /** Whether each step can be ridden on from the one before, with no break. */
 export function flows(steps, {before, arena}) {
@@ -100,19 +73,12 @@ export function flows(steps, {before, arena}) {
 }
 
 /** Groups of possible links, the group that a rider would choose first. */
-function candidateLinks(earlier, next, {before, arena}) {
+function candidateLinks(earlier, next, {exit, entry}, {before, arena}) {
   const [start, goal] = [endOf(last(earlier)), next.from];
   const {gait, variant} = paceAfter(earlier, each =>
     ['collected', 'working'].includes(each),
   );
   const model = stepAfter(earlier, `${variant}-${gait}`);
-  const headingDeg = before.headingDeg ?? FACING_C_DEG;
-  const exit = trackPointTowards(start, headingDeg, arena);
-  const entry = trackPointTowards(
-    goal,
-    settingOffDeg(next, arena) + 180,
-    arena,
-  );
   const leave = (to, rein) => [
     ...(exit === start ? [] : [exit]),
     ...trackStops(exit, to, rein, arena),
@@ -138,7 +104,7 @@ function candidateLinks(earlier, next, {before, arena}) {
     ]);
   const isStraightOn =
     (exit !== start || entry !== goal) &&
-    offDeg(pointOf(start, arena), pointOf(goal, arena), headingDeg) <=
+    offDeg(pointOf(start, arena), pointOf(goal, arena), facingDeg(before)) <=
       STRAIGHT_ON_DEG;
   return [
     isStraightOn ? [stepsThrough(model, start, [goal])] : [],
@@ -161,17 +127,31 @@ export function linkBetween(earlier, next, place) {
   if (!isKnown || isSamePoint(start, next.from, arena)) {
     return null;
   }
-  const groups = candidateLinks(earlier, next, place);
-  const shortestInto = following => {
-    for (const links of groups) {
-      const sound = links.filter(link => flows([...link, ...following], place));
-      if (sound.length) {
-        return minBy(sound, link =>
-          sumBy(link, step => timeStep(step, place).lengthM),
+  const exits = trackPointsTowards(start, facingDeg(place.before), arena);
+  const entries = trackPointsTowards(
+    next.from,
+    settingOffDeg(next, arena) + 180,
+    arena,
+  );
+  const ways = times(Math.max(exits.length, entries.length), rank => ({
+    exit: exits[rank] ?? exits[0],
+    entry: entries[rank] ?? entries[0],
+  }));
+  const lengthM = link => sumBy(link, step => timeStep(step, place).lengthM);
+  const firstInto = following => {
+    for (const way of ways) {
+      const found = candidateLinks(earlier, next, way, place)
+        .flatMap(links => sortBy(links, lengthM))
+        .find(
+          link =>
+            flows([...link, ...following], place) &&
+            joinsUp([last(earlier), ...link, ...following], arena),
         );
+      if (found) {
+        return found;
       }
     }
     return null;
   };
-  return shortestInto([next]) ?? shortestInto([]);
+  return firstInto([next]) ?? firstInto([]);
 }

@@ -1,9 +1,13 @@
 import findLast from 'lodash/findLast';
 import last from 'lodash/last';
 import pick from 'lodash/pick';
-import {fieldOf, movementOf, variantOf} from '../dressage';
-import {gaitOf} from '../dressage/movements';
-import {pointNamesOf} from '../dressage/timing';
+import {
+  fieldOf,
+  gaitOf,
+  movementOf,
+  pointNamesOf,
+  variantOf,
+} from '../dressage';
 
 const BLANK = {
   via: null,

@@ -6,8 +6,7 @@ import {
   horseShape,
   linePath,
 } from '../drawing';
-import {planRide, poseAt, riddenLine} from '../dressage';
-import {pointNamesOf} from '../dressage/timing';
+import {planRide, pointNamesOf, poseAt, riddenLine} from '../dressage';
 
 const palette = palettes.page;
 // Past this, a whole routine's lines are a tangle that says nothing.

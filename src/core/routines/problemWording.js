@@ -17,6 +17,7 @@ const WORDING = {
     metres: maxDiameterM ?? maxDepthM,
   }),
   'too-long': ({limitSec}) => ({hours: limitSec / 3600}),
+  'about-turn': ({reason}) => ({context: reason && 'tight'}),
   gap: ({gapM}) => ({metres: Math.round(gapM)}),
   'too-steep': ({angleDeg, maxDeg}) => ({
     angle: Math.round(angleDeg),

@@ -1,7 +1,11 @@
 import upperFirst from 'lodash/upperFirst';
-import {fieldOf, movementOf, variantOf} from '../dressage';
-import {gaitOf} from '../dressage/movements';
-import {pointNamesOf} from '../dressage/timing';
+import {
+  fieldOf,
+  gaitOf,
+  movementOf,
+  pointNamesOf,
+  variantOf,
+} from '../dressage';
 
 // These go both ways, so their side only says how they begin.
 const TWO_SIDED = ['figure-eight', 'serpentine', 'loop', 'zig-zag'];

@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LIMITS} from '../../../constants/limits';
 import {space} from '../../../constants/theme';
-import {fieldOf, variantOf} from '../../../core/dressage';
-import {gaitOf} from '../../../core/dressage/movements';
+import {fieldOf, gaitOf, variantOf} from '../../../core/dressage';
 import {
   countRange,
   countedBy,
