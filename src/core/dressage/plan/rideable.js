@@ -11,8 +11,8 @@ import {secAtM} from './pace';
 
 // Leaves a margin under the 200 that the body never exceeds.
 const MAX_TURN_DEG_PER_SEC = 185;
-// On a wider curve than this no pace turns too fast, unless it is lateral.
-const GENTLE_DEG_PER_M = 21;
+// The most that taking up a lateral position adds to it.
+const POSITION_DEG_PER_SEC = 125;
 const MAX_ARC_DEG = 200;
 const MIN_CLEARANCE_M = 0.3;
 const MAX_YAW_DEG = 76;
@@ -50,14 +50,24 @@ export function unrideableSecs(run, passes, joins) {
     const near = passes.slice(Math.max(0, index - 1), index + 2);
     const first = indexAt(line, 'startM', fromM);
     const arcs = line.slice(first, first + 2);
-    const gentleDegPerM = near.some(pass => pass.holds.length)
-      ? GENTLE_DEG_PER_M / 3
-      : GENTLE_DEG_PER_M;
+    // A bound that spares most joins the cost of being watched.
+    const fastestMps = Math.max(
+      ...pace
+        .slice(
+          indexAt(pace, 'startSec', fromSec),
+          indexAt(pace, 'startSec', toSec) + 2,
+        )
+        .map(key => key.speedMps),
+    );
+    const mostDegPerSec =
+      fastestMps *
+        Math.max(
+          ...arcs.map(arc => Math.abs(arc.turnDegPerM + arc.yawDegPerM)),
+        ) +
+      (near.some(pass => pass.holds.length) ? POSITION_DEG_PER_SEC : 0);
     const isUnrideable =
       arcs.some(arc => isMisshapen(arc, run.arenaLengthM)) ||
-      (arcs.some(
-        arc => Math.abs(arc.turnDegPerM + arc.yawDegPerM) > gentleDegPerM,
-      ) &&
+      (mostDegPerSec > MAX_TURN_DEG_PER_SEC &&
         !near.some(pass => isOffPace(pass.route.setting)) &&
         turnsTooFast(run, fromSec, toSec));
     const {startSec, endSec} = passes[index];

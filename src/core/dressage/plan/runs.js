@@ -10,7 +10,7 @@ import {planTravel} from './travel';
 
 // The end of braking and the start of moving off belong to the stop.
 const HALT_EDGE_SEC = 0.5;
-// Turns and rein-back need their time, and lend it only to a very short line.
+// Other work on the spot needs its time, and lends it only to a very short line.
 const BUSY_EDGE_SEC = 0.3;
 const SHORT_LINE_SEC = 2;
 
@@ -26,13 +26,13 @@ export function splitBefore(items, startsGroup) {
   return groups;
 }
 
-function edgeSec({route: {spot}, startSec, endSec}, neighbour) {
+function edgeSec({route: {spot, setting}, startSec, endSec}, neighbour) {
   if (!spot || neighbour.route.spot) {
     return 0;
   }
   const isShort = neighbour.endSec - neighbour.startSec <= SHORT_LINE_SEC;
   const busySec = isShort ? BUSY_EDGE_SEC : 0;
-  const wantedSec = spot.turnDeg || spot.backM ? busySec : HALT_EDGE_SEC;
+  const wantedSec = setting.gait === 'halt' ? HALT_EDGE_SEC : busySec;
   return Math.min(wantedSec, (endSec - startSec) / 4);
 }
 

@@ -1,14 +1,16 @@
 import {ease, limit, mix} from '../geometry';
 import {alongPiece} from '../pieces';
 
-/** The last index whose `field` is at most `value`, or else 0. */
+/** The last index whose `field`, startM or startSec, is at most `value`, or else 0. */
 export function indexAt(sorted, field, value) {
   'worklet';
   let low = 0;
   let high = sorted.length - 1;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (sorted[middle][field] <= value) {
+    // Twice as fast as reading the field by name.
+    const item = sorted[middle];
+    if ((field === 'startM' ? item.startM : item.startSec) <= value) {
       low = middle;
     } else {
       high = middle - 1;
