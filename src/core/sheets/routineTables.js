@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import {paperType} from '../../constants/paperTheme';
-import {describeProblem} from '../routines';
+import {describeProblem, sectionName} from '../routines';
 import {formatClock} from '../typedValues';
 import {section} from './blocks';
 import {table, totalRow} from './table';
@@ -59,15 +59,16 @@ const stepRange = steps =>
   [...new Set([steps[0].index + 1, steps.at(-1).index + 1])].join('–');
 
 export const musicTable = (routine, steps, {area: {widthPt}, t}) => {
-  const rowOf = ({name, startSec, endSec}, index) => {
+  const rowOf = ({startSec, endSec}, index, sections) => {
     const during = steps.filter(
       ({planned}) =>
         planned.startSec < endSec &&
         planned.startSec + planned.seconds > startSec,
     );
     return {
+      startSec,
       cells: [
-        oneLine(name).trim() || t('sheet.unnamedMusic', {number: index + 1}),
+        oneLine(sectionName(sections, index, t)),
         during.length ? stepRange(during) : '–',
         formatClock(startSec),
         formatClock(endSec),
@@ -86,7 +87,7 @@ export const musicTable = (routine, steps, {area: {widthPt}, t}) => {
         {title: t('sheet.end'), align: 'end'},
       ],
       rows: routine.freestyle
-        ? sortBy(routine.musicSections, 'startSec').map(rowOf)
+        ? sortBy(routine.musicSections.map(rowOf), 'startSec')
         : [],
     }),
   );

@@ -1,3 +1,4 @@
+import {paperColours} from '../../constants/paperTheme';
 import {pageSvg} from '../../core/sheets';
 
 export const pngFile = async ({sheet, page, pxPerPt, name}) => {
@@ -9,7 +10,11 @@ export const pngFile = async ({sheet, page, pxPerPt, name}) => {
   await image.decode().finally(() => URL.revokeObjectURL(image.src));
 
   const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext('2d').drawImage(image, 0, 0);
+  const context = canvas.getContext('2d');
+  // A page is not a whole number of pixels, so its edge would be see-through.
+  context.fillStyle = paperColours.paper;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, 0, 0);
   const png = await canvas.convertToBlob();
   // Safari limits the memory of all canvases together, and is slow to collect them.
   canvas.width = 0;
