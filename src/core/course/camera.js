@@ -9,6 +9,8 @@ const MARGIN_PX = 28;
 const CLOSEST_PX_PER_M = 80;
 const CROP_BLEED_PX = 200;
 const CROP_PADDING_PX = 12;
+// A picture that grew by the pixel would be laid out again on every frame.
+const CROP_STEP_PX = 64;
 
 export const middleOf = ({widthPx, heightPx}) => ({
   x: widthPx / 2,
@@ -96,15 +98,20 @@ export const widened = (camera, bleedPx) => ({
   heightPx: camera.heightPx + 2 * bleedPx,
 });
 
-/** The smallest part of the camera's window that holds what shows of the points. */
+/** A small part of the camera's window that holds what shows of the points. */
 export const croppedTo = (camera, points) => {
   const sight = sightOf(widened(camera, CROP_BLEED_PX));
   const bounds = boundsOf(points);
+  const stepM = CROP_STEP_PX / camera.pxPerM;
   const span = (low, high) => {
-    const from = clamp(bounds[low], sight[low], sight[high]);
-    const to = clamp(bounds[high], sight[low], sight[high]);
-    const sizePx = Math.ceil((to - from) * camera.pxPerM) + 2 * CROP_PADDING_PX;
-    return [(from + to) / 2, sizePx];
+    const stepsTo = side =>
+      clamp(bounds[side], sight[low], sight[high]) / stepM;
+    const from = Math.floor(stepsTo(low));
+    const to = Math.ceil(stepsTo(high));
+    return [
+      ((from + to) / 2) * stepM,
+      (to - from) * CROP_STEP_PX + 2 * CROP_PADDING_PX,
+    ];
   };
   const [x, widthPx] = span('minX', 'maxX');
   const [y, heightPx] = span('minY', 'maxY');
