@@ -1,7 +1,6 @@
 // A phone runs these functions on the UI thread, from their source text and a
 // copy of what they capture. A browser does not, so only this test can tell.
-import {runInNewContext} from 'vm';
-
+import {onUiThread} from '../../../../jest/onUiThread';
 import * as dressage from '..';
 import {routineOf} from './routines';
 
@@ -14,35 +13,6 @@ const WORKLETS = [
   'countAt',
   'lateralAt',
 ];
-
-const copies = new Map();
-
-/** Copies a value as the worklet runtime does, into a realm with no modules. */
-function onUiThread(value, path) {
-  if (typeof value !== 'function') {
-    if (value === undefined) {
-      throw new Error(`${path} is captured before it is defined`);
-    }
-    return JSON.parse(JSON.stringify(value));
-  }
-  if (!value.__workletHash) {
-    throw new Error(`${path} is not a worklet`);
-  }
-  if (!copies.has(value)) {
-    const captured = Object.entries(value.__closure ?? {}).map(
-      ([name, each]) => [
-        name,
-        onUiThread(each, `${path} > ${each?.name ?? name}`),
-      ],
-    );
-    const __closure = Array.isArray(value.__closure)
-      ? captured.map(([, each]) => each)
-      : Object.fromEntries(captured);
-    const compiled = runInNewContext(`(${value.__initData.code})`);
-    copies.set(value, compiled.bind({__closure}));
-  }
-  return copies.get(value);
-}
 
 const ride = dressage.planRide(
   routineOf([
