@@ -3,7 +3,13 @@ import merge from 'lodash/merge';
 import {initReactI18next} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 import {LANGUAGES} from '../constants/enumerations';
+import de from './de.json';
 import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import sv from './sv.json';
+
 import course from './parts/course.json';
 import editor from './parts/editor.json';
 import exporting from './parts/export.json';
@@ -17,6 +23,11 @@ export const deviceLanguage = () =>
 
 i18next.use(initReactI18next).init({
   resources: {
+    de: {translation: de},
+    es: {translation: es},
+    fr: {translation: fr},
+    it: {translation: it},
+    sv: {translation: sv},
     en: {
       translation: merge(
         {},
