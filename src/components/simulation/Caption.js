@@ -109,7 +109,7 @@ export const Caption = ({routine, ride, playback}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 60},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 64},
   ahead: {minHeight: 22},
   fill: {flex: 1},
   bar: {width: 5, height: 40, borderRadius: radius.pill},

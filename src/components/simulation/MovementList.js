@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, PixelRatio, StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
@@ -8,12 +8,21 @@ import {MovementRow} from './MovementRow';
 
 const ROW_PX = 54;
 
-/** Follows the ride. While rehearsing, the movements ahead are left blank. */
-export const MovementList = ({routine, ride, playback, onChoose, style}) => {
+/** Scrolls with the ride if it `follows`. While rehearsing, the movements ahead are left blank. */
+export const MovementList = ({
+  routine,
+  ride,
+  playback,
+  onChoose,
+  follows = true,
+  style,
+}) => {
   const {t} = useTranslation();
   const list = useRef(null);
   const [size, onLayout] = useSize();
   const {stepIndex, mode} = playback;
+  const [openedAt] = useState(stepIndex);
+  const shownIndex = follows ? stepIndex : openedAt;
   const rowPx = Math.round(ROW_PX * Math.max(PixelRatio.getFontScale(), 1));
   const latestOnChoose = useLatest(onChoose);
   const choose = useCallback(
@@ -25,11 +34,11 @@ export const MovementList = ({routine, ride, playback, onChoose, style}) => {
     if (size) {
       const abovePx = Math.floor(size.heightPx / rowPx / 3) * rowPx;
       list.current.scrollToOffset({
-        offset: Math.max(stepIndex * rowPx - abovePx, 0),
+        offset: Math.max(shownIndex * rowPx - abovePx, 0),
         animated: false,
       });
     }
-  }, [stepIndex, rowPx, size]);
+  }, [shownIndex, rowPx, size]);
 
   return (
     <FlatList

@@ -103,6 +103,7 @@ export const Player = ({routine, ride, startStepIndex}) => {
           onClose={() => setIsListOpen(false)}>
           <MovementList
             {...shown}
+            follows={false}
             onChoose={index => {
               playback.jumpTo(index);
               setIsListOpen(false);
@@ -126,7 +127,7 @@ const styles = StyleSheet.create({
   },
   side: {borderTopRightRadius: 0, borderBottomLeftRadius: radius.sheet},
   list: {top: space.md},
-  controls: {paddingHorizontal: space.xl, paddingTop: 10},
+  controls: {paddingHorizontal: space.xl, paddingTop: space.sm},
   underList: {borderTopWidth: 1, borderTopColor: stageColours.hairline},
   low: {paddingTop: 0, paddingHorizontal: space.lg},
 });

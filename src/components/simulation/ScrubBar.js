@@ -71,7 +71,8 @@ export const ScrubBar = ({routine, ride, playback}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
-  bar: {flex: 1, height: TOUCH_PX},
+  // Left to itself, a browser reads a long drag to the right as "back".
+  bar: {flex: 1, height: TOUCH_PX, touchAction: 'none'},
   slider: {height: TOUCH_PX},
   clock: {fontVariant: ['tabular-nums']},
 });

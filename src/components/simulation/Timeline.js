@@ -43,39 +43,47 @@ export const Timeline = memo(({routine, ride, sec, widthPx, hidesAhead}) => {
   const {totalSec} = ride;
   const drawing = useDerivedValue(() => {
     const x = Math.round((sec.value / totalSec) * trackPx * 2) / 2;
-    return {places: {thumb: {x: x + widthPx / 2, y: MIDDLE_PX}}};
+    return {
+      places: {
+        ahead: {x: x + trackPx / 2, y: TRACK_PX / 2},
+        thumb: {x: x + THUMB_PX / 2, y: MIDDLE_PX},
+      },
+    };
   });
   return (
-    <View testID="timeline" style={styles.clip}>
+    <View testID="timeline" style={styles.layer}>
       <Drawing shapes={shapes} widthPx={widthPx} heightPx={TOUCH_PX} />
+      <View style={styles.track}>
+        <MovingView
+          drawing={drawing}
+          name="ahead"
+          widthPx={trackPx}
+          heightPx={TRACK_PX}
+          style={hidesAhead ? styles.hidden : styles.dimmed}
+        />
+      </View>
       <MovingView
         drawing={drawing}
         name="thumb"
-        widthPx={widthPx}
-        heightPx={THUMB_PX}>
-        <View style={[styles.ahead, hidesAhead && styles.hidden]} />
-        <View style={styles.thumb} />
-      </MovingView>
+        widthPx={THUMB_PX}
+        heightPx={THUMB_PX}
+        style={styles.thumb}
+      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  clip: {position: 'absolute', overflow: 'hidden'},
-  ahead: {
+  layer: {position: 'absolute'},
+  track: {
     position: 'absolute',
     left: THUMB_PX / 2,
-    right: 0,
-    top: (THUMB_PX - TRACK_PX) / 2,
+    right: THUMB_PX / 2,
+    top: MIDDLE_PX - TRACK_PX / 2,
     height: TRACK_PX,
-    opacity: 0.55,
-    backgroundColor: stageColours.card,
+    overflow: 'hidden',
   },
-  hidden: {opacity: 1, backgroundColor: stageColours.hairline},
-  thumb: {
-    width: THUMB_PX,
-    height: THUMB_PX,
-    borderRadius: radius.pill,
-    backgroundColor: stageColours.ink,
-  },
+  dimmed: {opacity: 0.55, backgroundColor: stageColours.card},
+  hidden: {backgroundColor: stageColours.hairline},
+  thumb: {borderRadius: radius.pill, backgroundColor: stageColours.ink},
 });

@@ -97,11 +97,13 @@ export function horseLayers({coat, palette, detail}) {
   const body = {path: 'body', paint: {fill: coat}};
   const hair = {path: 'hair', paint: {fill: palette.hair}};
   if (detail === 'plain') {
+    // The rim parts a small horse from the line under it, which has its colour.
+    const rim = {stroke: palette.rim, strokeWidth: 45};
     return [
       legs,
-      body,
+      {...body, paint: {fill: coat, ...rim}},
       hair,
-      {part: 'head', shapes: plainHeadShapes(coat)},
+      {part: 'head', shapes: plainHeadShapes(coat, rim)},
       {part: 'rider', shapes: plainRiderShapes(palette)},
     ];
   }

@@ -78,8 +78,8 @@ export const riderShapes = palette => [
 ];
 
 // At the size of a fingernail the tack would only hide the bend.
-export const plainHeadShapes = coat => [
-  path(HEAD.skull, coat),
+export const plainHeadShapes = (coat, rim) => [
+  path(HEAD.skull, coat, rim),
   path(HEAD.ears, coat),
 ];
 

@@ -86,7 +86,11 @@ export const linesAround = (ride, stepIndex, showsAhead) => [
   ...(showsAhead
     ? [
         ...stepLine(ride, stepIndex + 1, {widthPx: 1.5, opacity: 0.6}),
-        ...stepLine(ride, stepIndex, {widthPx: 2.5, solid: true}),
+        ...stepLine(ride, stepIndex, {
+          widthPx: 2.25,
+          opacity: 0.85,
+          solid: true,
+        }),
       ]
     : []),
 ];

@@ -35,9 +35,10 @@ export function arenaScene(ride, sec, projection) {
   return horseScene(poseAt(ride, sec), projection);
 }
 
-const fittingPxPerM = (widthPx, heightPx) =>
+const fittingPxPerM = (widthPx, heightPx, {topPx, bottomPx}) =>
   Math.min(
-    Math.min(widthPx, heightPx) / VIEW_ACROSS_M,
+    Math.min(widthPx, Math.max(heightPx - topPx - bottomPx, heightPx / 2)) /
+      VIEW_ACROSS_M,
     Math.max(widthPx, heightPx) / VIEW_ALONG_M,
     MAX_PX_PER_M,
   );
@@ -50,7 +51,7 @@ export function closeUpCamera({
   seenFrom,
   steady,
   covered = UNCOVERED,
-  pxPerM = fittingPxPerM(widthPx, heightPx),
+  pxPerM = fittingPxPerM(widthPx, heightPx, covered),
 }) {
   const {widthM, lengthM} = arenaSize(arena);
   const centreM = {x: widthM / 2, y: lengthM / 2};
