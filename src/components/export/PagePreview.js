@@ -22,7 +22,7 @@ export const PagePreview = ({sheet, widthPx, heightPx}) => {
   const [isZoomed, setIsZoomed] = useState(false);
   const {pages} = sheet;
   const at = Math.min(position, pages.length - 1);
-  const current = Math.round(at);
+  const shown = Math.round(at);
   const paperPx = Math.min(
     widthPx - 2 * space.lg,
     ((heightPx - TOUCH_PX) * sheet.widthPt) / sheet.heightPt,
@@ -35,10 +35,16 @@ export const PagePreview = ({sheet, widthPx, heightPx}) => {
     t('sheet.page', {page: index + 1, pages: pages.length});
 
   // Turning the phone, or an option that drops pages, would leave the pager between two.
-  const latestPage = useLatest(current);
+  const latest = useLatest({position, shown});
   useEffect(() => {
-    pager.current.scrollTo({x: latestPage.current * widthPx, animated: false});
-  }, [latestPage, widthPx, pages.length]);
+    if (latest.current.position) {
+      setPosition(latest.current.shown);
+      pager.current.scrollTo({
+        x: latest.current.shown * widthPx,
+        animated: false,
+      });
+    }
+  }, [latest, widthPx, pages.length]);
 
   const follow = ({nativeEvent}) => {
     const exact = Math.max(0, nativeEvent.contentOffset.x / widthPx);
@@ -90,12 +96,12 @@ export const PagePreview = ({sheet, widthPx, heightPx}) => {
         <View style={styles.balance} />
         <View style={styles.steps}>
           {pages.length > 1 &&
-            step(ChevronLeft, t('export.previousPage'), current - 1)}
+            step(ChevronLeft, t('export.previousPage'), shown - 1)}
           <AppText variant="caption" tone="muted" aria-live="polite">
-            {pageName(current)}
+            {pageName(shown)}
           </AppText>
           {pages.length > 1 &&
-            step(ChevronRight, t('export.nextPage'), current + 1)}
+            step(ChevronRight, t('export.nextPage'), shown + 1)}
         </View>
         <IconButton
           variant="plain"
@@ -106,9 +112,9 @@ export const PagePreview = ({sheet, widthPx, heightPx}) => {
       </View>
       {isZoomed && (
         <PageZoom
-          title={pageName(current)}
+          title={pageName(shown)}
           sheet={sheet}
-          page={pages[current]}
+          page={pages[shown]}
           onClose={() => setIsZoomed(false)}
         />
       )}

@@ -24,6 +24,8 @@ const HORSE_PT = 34;
 // The boards stand back by about this much in all for a horse of that size.
 const STAND_BACK_M = 2;
 const CAPTION_LINES = 2;
+// Room for captions and the heading, so that two rows of arenas share a page.
+const AROUND_ARENA_PT = 95;
 
 const legend = t => {
   let leftPt = 0;
@@ -68,9 +70,11 @@ export const routineDiagrams = (ride, steps, {area, t}) => {
   const aspect = (lengthM + STAND_BACK_M) / (widthM + STAND_BACK_M);
 
   const cell = (panel, widthPt) => {
-    const heightPt =
+    const heightPt = Math.min(
+      area.heightPt / 2 - AROUND_ARENA_PT,
       (widthPt - LETTER_MARGINS_PT) * (isUpright ? aspect : 1 / aspect) +
-      LETTER_MARGINS_PT;
+        LETTER_MARGINS_PT,
+    );
     const draw = () =>
       panelShapes(
         ride,
@@ -95,10 +99,11 @@ export const routineDiagrams = (ride, steps, {area, t}) => {
   };
 
   const columns = isUpright ? 4 : 3;
-  const rows = grid(panelsOf(ride, steps), columns, area.widthPt, cell);
-  return section(
-    t('sheet.diagrams'),
-    area.widthPt,
-    rows.length ? [{...legend(t), keep: true}, ...spaced(4, rows)] : [],
-  );
+  // An empty routine gets an empty arena to sketch on.
+  const panels = steps.length ? panelsOf(ride, steps) : [[]];
+  const rows = grid(panels, columns, area.widthPt, cell);
+  return section(t('sheet.diagrams'), area.widthPt, [
+    {...legend(t), keep: true},
+    ...spaced(4, rows),
+  ]);
 };

@@ -25,7 +25,9 @@ const placeColumns = (columns, rows, widthPt) => {
       ? 0
       : 1 +
         Math.max(
-          textWidthPt(column.title, paperType.label),
+          ...column.title
+            .split(' ')
+            .map(word => textWidthPt(word, paperType.label)),
           ...rows.map(({cells}) => naturalWidthPt(cells[index], column.style)),
         ),
   );

@@ -10,6 +10,7 @@ import {pngFile} from './png';
 const PX_PER_PT = 300 / 72;
 // Longer than Android's own 30 s, so that its converter is free again for a retry.
 const TIME_LIMIT_MS = 35000;
+const FRAME_MS = 20;
 
 // iOS never answers if a PDF fails to load.
 const inTime = work =>
@@ -40,9 +41,11 @@ const prepareFiles = (sources, {name, extension, onProgress}, makeFile) =>
   });
 
 export const preparePdf = ({sheet, name, language}) =>
-  afresh(() =>
-    inTime(makePdf({...sheet, name, html: sheetHtml(sheet, language)})),
-  );
+  afresh(async () => {
+    // Lets the button show that it is busy before a long sheet is drawn.
+    await new Promise(resolve => setTimeout(resolve, FRAME_MS));
+    return inTime(makePdf({...sheet, name, html: sheetHtml(sheet, language)}));
+  });
 
 /** One picture a page. On a phone, `showPage(page, widthPx)` must mount a page and give its view. */
 export const preparePng = ({sheet, name, showPage, onProgress}) =>

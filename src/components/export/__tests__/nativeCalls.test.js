@@ -39,7 +39,7 @@ const FOLDER = '/caches/exports';
 const course = sampleItem('course', 'c', {title: '<b>Kür</b> & "A/B" #1'});
 const plan = samplePlan('Lesson', ['c', 'builtin:canter-zig-zag']);
 
-const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 const show = async content => {
   render(
     <>

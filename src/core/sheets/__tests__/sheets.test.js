@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import times from 'lodash/times';
+import {LANGUAGES} from '../../../constants/enumerations';
 import i18n from '../../../i18n';
 import {LATERAL_EXERCISES, builtInRoutine} from '../../guide';
 import {
@@ -22,12 +23,13 @@ const anyOptions = fc.record({
   orientation: fc.constantFrom('portrait', 'landscape'),
   notes: fc.boolean(),
   table: fc.boolean(),
+  language: fc.constantFrom(...LANGUAGES),
 });
 
 const sheetOf = (item, options, others = []) =>
   layOutSheet({
     item,
-    t,
+    t: i18n.getFixedT(options?.language ?? 'en'),
     options: {...DEFAULTS, ...options},
     linked: new Map(others.map(other => [other.id, other])),
   });
@@ -72,7 +74,7 @@ const lap = (count, fields) =>
     ...fields?.(index),
   }));
 
-test('on any sheet, text stays within the margins and clear of other text', () => {
+test('on any sheet in any language, text stays within the margins and clear of other text', () => {
   fc.assert(
     fc.property(anyLibrary, anyOptions, (library, options) => {
       for (const item of library.slice(-2)) {
