@@ -26,10 +26,17 @@ const LOOKS = {
 };
 
 /**
- * The arena with the step at `index`. Given `widthPx` it lies across that width;
- * otherwise it fills its parent. `renderTargets(layout)` makes it a picker.
+ * The arena with the step at `index`. Given `widthPx` it lies across that width,
+ * no taller than `roomPx`; otherwise it fills its parent.
+ * `renderTargets(layout)` makes it a picker.
  */
-export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
+export const RoutineArena = ({
+  widthPx,
+  roomPx,
+  index,
+  ridesOn,
+  renderTargets,
+}) => {
   const {t} = useTranslation();
   const {steps, ride} = useRoutine();
   const {arena} = ride;
@@ -38,7 +45,7 @@ export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
   const {marginPx, insetPx, leastPx, heightShare} =
     LOOKS[isPicker ? 'picker' : 'plain'];
   const display = useWindowDimensions();
-  const tallestPx = Math.max(display.height * heightShare, leastPx);
+  const tallestPx = Math.max(roomPx ?? display.height * heightShare, leastPx);
   const lyingPx =
     widthPx && Math.min(lyingHeightPx(arena, widthPx, marginPx), tallestPx);
 
@@ -70,6 +77,8 @@ export const RoutineArena = ({widthPx, index, ridesOn, renderTargets}) => {
 
   return (
     <View
+      // A browser measures only the views that had `onLayout` when they were mounted.
+      key={widthPx ? 'lying' : 'filling'}
       style={widthPx ? {height: lyingPx} : styles.fill}
       onLayout={widthPx ? undefined : onLayout}>
       {layout && (

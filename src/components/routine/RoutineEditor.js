@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {useEffect} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {space} from '../../constants/theme';
@@ -14,8 +15,11 @@ import {PointPicker} from './entry/PointPicker';
 import {StepPanel} from './entry/StepPanel';
 import {StepList} from './list/StepList';
 
-const SIDE_BY_SIDE_FROM_PX = 700;
-const LIST_WIDTH_PX = 420;
+const SIDE_BY_SIDE_FROM_PX = 620;
+const LIST_WIDTH_PX = {least: 300, most: 420};
+const LEAST_PANE_PX = 360;
+// The picker's slots and tabs, with the pane's padding.
+const PICKER_CONTROLS_PX = 136;
 // Below this, as with the keyboard up, the arena gives its room to the list.
 const ARENA_FROM_PX = 520;
 const TALL_FROM_PX = 720;
@@ -45,13 +49,22 @@ export const RoutineEditor = ({request}) => {
     panel === 'library'
       ? heightPx >= TALL_FROM_PX
       : !panel && heightPx >= ARENA_FROM_PX;
-  const listWidthPx = isWide ? Math.min(LIST_WIDTH_PX, widthPx / 2) : widthPx;
+  const listWidthPx = isWide
+    ? clamp(widthPx - LEAST_PANE_PX, LIST_WIDTH_PX.least, LIST_WIDTH_PX.most)
+    : widthPx;
   const ridesOn = Boolean(panel) && !step?.to;
   const shown = {
     index: panel ? index - Number(ridesOn) : selectedIndex,
     ridesOn,
   };
-  const arenaProps = {...shown, widthPx: isWide ? null : widthPx};
+  const paneWidthPx = widthPx - listWidthPx;
+  const arenaProps = isWide
+    ? {
+        ...shown,
+        widthPx: paneWidthPx > display.height * 0.8 ? paneWidthPx : null,
+        roomPx: display.height - PICKER_CONTROLS_PX,
+      }
+    : {...shown, widthPx};
   const arena =
     panel === 'step' ? (
       <PointPicker
@@ -95,5 +108,5 @@ const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
   above: {paddingBottom: space.xs},
-  beside: {flex: 1, paddingVertical: space.lg},
+  beside: {flex: 1, justifyContent: 'center', paddingVertical: space.lg},
 });
