@@ -25,7 +25,7 @@ export const AboutStage = ({demonstration, phase, size}) => {
       <LoopingHorse
         {...{demonstration, sec, size}}
         alongM={4.3}
-        shiftM={openSide === 'left' ? -0.15 : 0.15}
+        shiftM={openSide === 'left' ? -0.28 : 0.28}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />
       <Figures
