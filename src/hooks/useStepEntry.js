@@ -25,7 +25,9 @@ export const useStepEntry = ({steps, ride}) => {
 
   const savedIndex = steps.findIndex(({id}) => id === entry?.stepId);
   const isSaved = savedIndex >= 0;
-  const index = isSaved ? savedIndex : Math.min(entry?.index, steps.length);
+  const index = isSaved
+    ? savedIndex
+    : Math.min(entry?.index ?? Infinity, steps.length);
   const step = entry?.draft ?? steps[savedIndex];
   const latest = useLatest({entry, steps, ride, index, step, isSaved});
 

@@ -68,6 +68,7 @@ export const MovementLibrary = ({
         data={movementSections({query, group, recentKeys}, t)}
         keyExtractor={section => section.group}
         initialNumToRender={3}
+        windowSize={3}
         maxToRenderPerBatch={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
