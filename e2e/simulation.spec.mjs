@@ -102,8 +102,10 @@ test('the horse follows the finger on the scrub bar, seen from A and from C', as
     (await letterAt(page, 'X')).x,
   );
   await button(page, 'See from the judge at C').tap();
-  await expect.poll(() => pxFrom('B')).toBeLessThan(35);
-  expect((await horseAt(page)).x).toBeLessThan((await letterAt(page, 'X')).x);
+  await expect
+    .poll(async () => (await horseAt(page)).x)
+    .toBeLessThan((await letterAt(page, 'X')).x);
+  expect(await pxFrom('B')).toBeLessThan(35);
   expect((await letterAt(page, 'C')).y).toBeGreaterThan(
     (await letterAt(page, 'A')).y,
   );

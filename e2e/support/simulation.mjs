@@ -57,7 +57,7 @@ export const rideFor = async (page, seconds, frameMs = 50) => {
 
 export const play = async (page, routine) => {
   await openItem(page, routine);
-  await button(page, 'Play').click();
+  await button(page, 'Play').tap();
   await page.getByTestId('arena-view').waitFor();
 };
 

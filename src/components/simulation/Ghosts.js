@@ -28,11 +28,10 @@ export const Ghosts = memo(({ride, sec, stepIndex, layout}) => {
       ),
     };
   }, [ride, stepIndex, layout]);
-  const shownSec = useSampled(() => {
+  const passed = useSampled(() => {
     'worklet';
-    return Math.floor(sec.value);
+    return ghostsSec.filter(ghostSec => ghostSec <= sec.value).length;
   });
-  const passed = ghostsSec.filter(ghostSec => ghostSec <= shownSec).length;
   const shown = useMemo(() => shapes.slice(0, passed), [shapes, passed]);
   return (
     passed > 0 && (

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
 import {lateralFigures} from '../../core/playback';
-import {useShownSec} from '../../hooks/useShownSec';
+import {useSampled} from '../../hooks/useSampled';
 import {AppText} from '../AppText';
 import {HeadOn} from './HeadOn';
 
@@ -11,15 +12,29 @@ import {HeadOn} from './HeadOn';
 export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   const {t} = useTranslation();
   const {startSec, gait} = ride.steps[stepIndex];
-  const lateral = lateralAt(
-    ride,
-    Math.max(useShownSec(sec, playing), startSec),
+  const measuredSec = useDerivedValue(() =>
+    Math.max(playing ? Math.floor(sec.value) : sec.value, startSec),
   );
-  if (!lateral) {
+  // As text, so that React hears nothing while the figures hold.
+  const measured = useSampled(() => {
+    'worklet';
+    const lateral = lateralAt(ride, measuredSec.value);
+    return (
+      lateral &&
+      JSON.stringify({
+        key: lateral.key,
+        side: lateral.side,
+        angleDeg: Math.round(lateral.angleDeg),
+        bendDeg: Math.round(lateral.bendDeg),
+        tracks: lateral.tracks,
+      })
+    );
+  });
+  if (!measured) {
     return null;
   }
-  const {key, side} = lateral;
-  const figures = lateralFigures(lateral, t);
+  const {key, side, ...measures} = JSON.parse(measured);
+  const figures = lateralFigures({side, ...measures}, t);
   const {leftPx, widthPx, headOnPx, isFlat} = box;
   return (
     <View

@@ -7,14 +7,22 @@ import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
 import {useSize} from '../../hooks/useSize';
 import {AppText} from '../AppText';
+import {TimeGone} from './TimeGone';
 import {Timeline} from './Timeline';
+
+// The unseen thumb need only stay under the drawn one, and each move of it is a render.
+const SLIDER_STOPS = 50;
 
 /** The slider takes the touches unseen; the timeline under it moves without React. */
 export const ScrubBar = ({routine, ride, playback}) => {
   const {t} = useTranslation();
   const [size, onLayout] = useSize();
   const {sec, playing, mode} = playback;
-  const shownSec = useShownSec(sec, playing);
+  const shownSec = useShownSec(
+    sec,
+    playing,
+    Math.ceil(ride.totalSec / SLIDER_STOPS),
+  );
   // In a browser the slider reports a new `value` as a move, which would fight the finger.
   const [grabbedSec, setGrabbedSec] = useState(null);
   const [time, total] = [shownSec, ride.totalSec].map(formatClock);
@@ -23,9 +31,7 @@ export const ScrubBar = ({routine, ride, playback}) => {
   const clock = [styles.clock, {minWidth: total.length * 8}];
   return (
     <View style={styles.row}>
-      <AppText variant="caption" testID="time-gone" style={clock}>
-        {time}
-      </AppText>
+      <TimeGone sec={sec} style={clock} />
       <View style={styles.bar} onLayout={onLayout}>
         {size && (
           <Timeline
