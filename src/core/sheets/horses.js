@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import omitBy from 'lodash/omitBy';
 import times from 'lodash/times';
 import {paperColours} from '../../constants/paperTheme';
 import {palettes} from '../../constants/stageTheme';
@@ -33,6 +34,11 @@ export const posesInPosition = (ride, planned, apartM) => {
   return poses;
 };
 
+const fillsOnly = ({shapes, ...shape}) => ({
+  ...omitBy(shape, (_, name) => name.startsWith('stroke')),
+  ...(shapes && {shapes: shapes.map(fillsOnly)}),
+});
+
 /** A pale horse with an outline `outlinePt` wide. */
 export const outlinedHorse = (pose, {outlinePt, enlarge = 1, ...drawing}) => {
   const horse = horseShape(pose, {
@@ -45,11 +51,12 @@ export const outlinedHorse = (pose, {outlinePt, enlarge = 1, ...drawing}) => {
   // Drawn twice: the second hides every stroke of the first but the silhouette's.
   return [
     {
-      ...horse,
+      ...fillsOnly(horse),
       stroke: paperColours.ink,
       strokeWidth: Math.round(2 * outlinePt * mmPerPt),
       strokeLinejoin: 'round',
     },
-    horse,
+    // A small horse has a halo on screen, which would paint over the outline.
+    drawing.detail === 'plain' ? fillsOnly(horse) : horse,
   ];
 };

@@ -18,6 +18,7 @@ const REACH_M = 1.9;
 const MIDDLE_AHEAD_M = 0.25;
 const NEAR_WALL_M = 1.5;
 const ALONG_DEG = 3;
+const SAME_ANGLE_DEG = 5;
 
 const heldSec = ({held}) => (held.fromSec + held.toSec) / 2;
 
@@ -37,7 +38,7 @@ const tracksLeftM = ({offsetsM, tracks}) => {
 };
 
 // What is being ridden within a circle or a zig-zag, whose own name does not say.
-const heldWithin = ({step, measures: {key, side}}, t) =>
+const heldWithin = (step, {key, side}, t) =>
   key === step.movementKey ? '' : movementName(key, side, t);
 
 // How far left of the saddle the boards run, if the horse is following them.
@@ -94,21 +95,26 @@ const closeUpShapes = ({pose, measures}, arena, widthPt) => {
 
 /** Each kind of lateral work in the routine once, large enough to read its angle, bend and tracks. */
 export const lateralCloseUps = (ride, steps, {area, t}) => {
-  const held = steps
-    .filter(({planned}) => planned.held && planned.sound)
-    .map(step => ({...step, measures: lateralAt(ride, heldSec(step.planned))}))
-    .filter(({measures}) => measures);
-  const kinds = groupBy(held, ({measures, words}) =>
-    [
-      words.title,
-      measures.key,
-      measures.side,
-      Math.round(measures.angleDeg / 5),
-    ].join(),
+  const kinds = groupBy(
+    steps.filter(({planned}) => planned.held && planned.sound),
+    ({words, planned: {lateral, side, held}}) =>
+      [
+        words.title,
+        lateral,
+        side,
+        Math.round(held.hipsDeg / SAME_ANGLE_DEG),
+      ].join(),
   );
 
-  const cell = (alike, widthPt) => {
-    const [{words, measures, planned}] = alike;
+  const measured = Object.values(kinds)
+    .map(alike => ({
+      alike,
+      measures: lateralAt(ride, heldSec(alike[0].planned)),
+    }))
+    .filter(({measures}) => measures);
+
+  const cell = ({alike, measures}, widthPt) => {
+    const [{step, words, planned}] = alike;
     const {small, strong} = paperType;
     const numbers = alike.map(({index}) => index + 1).join(', ');
     return stacked([
@@ -121,7 +127,7 @@ export const lateralCloseUps = (ride, steps, {area, t}) => {
       ),
       ...spaced(2, textBlocks(oneLine(words.title), strong, widthPt, 'middle')),
       ...[
-        heldWithin(alike[0], t),
+        heldWithin(step, measures, t),
         [
           t('sheet.angle', {degrees: Math.round(measures.angleDeg)}),
           !goesSideways(measures) &&
@@ -135,7 +141,7 @@ export const lateralCloseUps = (ride, steps, {area, t}) => {
   };
 
   const columns = area.heightPt > area.widthPt ? 4 : 6;
-  const rows = grid(Object.values(kinds), columns, area.widthPt, cell);
+  const rows = grid(measured, columns, area.widthPt, cell);
   const key = textBlocks(t('sheet.lateralKey'), paperType.small, area.widthPt);
   return section(
     t('sheet.lateral'),

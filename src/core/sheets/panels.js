@@ -1,4 +1,3 @@
-import times from 'lodash/times';
 import {riddenLine} from '../dressage';
 import {between, distance} from '../dressage/geometry';
 
@@ -13,28 +12,35 @@ const SHORTEST_LINE_M = 4;
 
 export const isOnTheSpot = ({trail}) => trail.length < SHORTEST_LINE_M;
 
-const sampled = line =>
-  line.flatMap((point, index) => {
-    const next = line[index + 1] ?? point;
-    const count = Math.max(1, Math.round(distance(point, next) / SAMPLE_M));
-    return times(count, at => between(point, next, at / count));
-  });
-
-// A bend has a point every few degrees, which would weigh more than a straight.
 const evenlySpaced = line => {
-  const kept = [];
-  for (const point of sampled(line)) {
-    if (!kept.length || distance(kept.at(-1), point) >= SAMPLE_M * 0.75) {
-      kept.push(point);
+  const trail = line.slice(0, 1);
+  let aheadM = SAMPLE_M;
+  for (let index = 1; index < line.length; index++) {
+    const spanM = distance(line[index - 1], line[index]);
+    for (; aheadM <= spanM; aheadM += SAMPLE_M) {
+      trail.push(between(line[index - 1], line[index], aheadM / spanM));
     }
+    aheadM -= spanM;
   }
-  return kept;
+  return trail;
+};
+
+// A trail that is ten metres too far away cannot come near within ten metres, so those are skipped.
+const passesNear = (trail, point, withinM) => {
+  for (let index = 0; index < trail.length;) {
+    const spareM = distance(trail[index], point) - withinM;
+    if (spareM < 0) {
+      return true;
+    }
+    index += 1 + Math.floor(spareM / SAMPLE_M);
+  }
+  return false;
 };
 
 const metresNear = (step, others, withinM) =>
   SAMPLE_M *
   step.trail.filter(point =>
-    others.some(({trail}) => trail.some(at => distance(at, point) < withinM)),
+    others.some(({trail}) => passesNear(trail, point, withinM)),
   ).length;
 
 const hasRoomFor = (panel, step) => {

@@ -40,6 +40,10 @@ const typeOn = page => page().filter(({type}) => type === 'text');
 const wordsOn = page => typeOn(page).map(({text}) => text);
 const wordsOf = sheet => sheet.pages.flatMap(wordsOn);
 
+// A stroke of a part's own would take the outline's place.
+const isOutline = ({stroke, shapes}) =>
+  stroke && shapes && everyShape(shapes).every(part => !part.stroke);
+
 const boxOf = shape => {
   const widthPt = textWidthPt(shape.text, shape);
   const left =
@@ -224,8 +228,7 @@ test.each(LATERAL_EXERCISES.map(({key}) => key))(
       page().filter(({type}) => type === 'group'),
     );
     const hasLetters = ({shapes}) => shapes.some(({text}) => text === 'X');
-    const hasHorse = ({shapes}) =>
-      everyShape(shapes).some(({type, stroke}) => type === 'group' && stroke);
+    const hasHorse = ({shapes}) => everyShape(shapes).some(isOutline);
     expect(drawings.filter(hasHorse).map(hasLetters)).toEqual(
       expect.arrayContaining([true, false]),
     );
