@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {Animated, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {READING_WIDTH_PX, radius, space} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
 import {useLatest} from '../hooks/useLatest';
-import {countOpenSheet} from '../stores/toastStore';
+import {countOpenSheet, hideToast} from '../stores/toastStore';
 import {SheetHeader} from './SheetHeader';
 import {Toast} from './Toast';
 
@@ -41,9 +41,13 @@ export const Sheet = ({
       duration: RISE.duration,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
+  }, [rise]);
+  useLayoutEffect(() => {
+    // An earlier toast would hide this sheet's title.
+    hideToast();
     countOpenSheet(1);
     return () => countOpenSheet(-1);
-  }, [rise]);
+  }, []);
 
   return (
     <RBSheet

@@ -7,8 +7,8 @@ import {hideToast, useToastStore} from '../stores/toastStore';
 import {AppText} from './AppText';
 import {Button} from './Button';
 
-// Clear of the tab bar and of an editor's action bar.
-const ABOVE_BARS_PX = 92;
+// Clear of the tab bar with the + button over it, and of an editor's actions.
+const ABOVE_BARS_PX = 148;
 
 export const Toast = ({inSheet = false}) => {
   const toast = useToastStore(state =>
