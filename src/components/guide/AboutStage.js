@@ -25,7 +25,7 @@ export const AboutStage = ({demonstration, phase, size}) => {
       <LoopingHorse
         {...{demonstration, sec, size}}
         alongM={4.3}
-        shiftM={openSide === 'left' ? -0.28 : 0.28}
+        shiftM={openSide === 'left' ? -0.2 : 0.2}
         label={t('guide.picture', {movement: movementName(key, side, t)})}
       />
       <Figures

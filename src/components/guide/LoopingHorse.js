@@ -7,7 +7,7 @@ const DROP_M = 0.17;
 
 /**
  * A demonstration's close-up, showing `alongM` of ground from top to bottom. The horse stands
- * `dropM` below the camera's centre and `shiftM` to its right.
+ * `dropM` below the camera's centre and `shiftM` to its right: a larger view is cropped.
  */
 export const LoopingHorse = ({
   demonstration,
@@ -22,21 +22,24 @@ export const LoopingHorse = ({
   const pxPerM = heightPx / alongM;
   const widthPx = Math.min(
     size.widthPx,
-    Math.floor(MAX_VIEW_ACROSS_M * pxPerM),
+    Math.floor((MAX_VIEW_ACROSS_M - 2 * Math.abs(shiftM)) * pxPerM),
   );
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      style={[styles.frame, {width: widthPx, height: heightPx}]}>
+      style={[
+        styles.frame,
+        shiftM < 0 && styles.cropsLeft,
+        {width: widthPx, height: heightPx},
+      ]}>
       <CloseUp
         ride={demonstration.ride}
         repeatM={demonstration.repeatM}
-        widthPx={widthPx}
+        widthPx={Math.round(widthPx + 2 * Math.abs(shiftM) * pxPerM)}
         heightPx={Math.round(heightPx + 2 * dropM * pxPerM)}
         pxPerM={pxPerM}
-        shiftPx={shiftM * pxPerM}
         showsLetter={false}
         {...rest}
       />
@@ -46,4 +49,5 @@ export const LoopingHorse = ({
 
 const styles = StyleSheet.create({
   frame: {alignSelf: 'center', overflow: 'hidden'},
+  cropsLeft: {alignItems: 'flex-end'},
 });
