@@ -71,6 +71,7 @@ export const RoutineEditor = ({request}) => {
         key={`${step.id} ${step.movementKey}`}
         entry={entry}
         arenaProps={arenaProps}
+        isTall={isTall}
       />
     ) : (
       <RoutineArena {...arenaProps} />

@@ -18,7 +18,11 @@ import {PointSlots} from './PointSlots';
 import {PointTargets} from './PointTargets';
 
 /** The arena as a keyboard: one slot of the step, and one kind of point, at a time. */
-export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
+export const PointPicker = ({
+  entry: {step, index, actions},
+  arenaProps,
+  isTall,
+}) => {
   const {t} = useTranslation();
   const {ride} = useRoutine();
   const place = placeOf(ride, index);
@@ -55,16 +59,19 @@ export const PointPicker = ({entry: {step, index, actions}, arenaProps}) => {
       {points.length === 0 && (
         <Notice message={t('routine.noPoints')} style={styles.notice} />
       )}
-      <PointSlots
-        step={step}
-        slots={slots}
-        active={slot}
-        onChoose={chosen => setPicking(opening(chosen))}
-        onClearVia={() => {
-          actions.change({...step, via: null});
-          setPicking(opening(lastSlot));
-        }}
-      />
+      {/* A lone slot only names the point, so a small phone gives its room to the fields. */}
+      {(isTall || slots.length > 1) && (
+        <PointSlots
+          step={step}
+          slots={slots}
+          active={slot}
+          onChoose={chosen => setPicking(opening(chosen))}
+          onClearVia={() => {
+            actions.change({...step, via: null});
+            setPicking(opening(lastSlot));
+          }}
+        />
+      )}
       <RoutineArena
         {...arenaProps}
         renderTargets={layout => (

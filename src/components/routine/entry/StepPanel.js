@@ -104,6 +104,7 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
       </View>
       <ScrollView
         ref={scroll}
+        persistentScrollbar
         onContentSizeChange={showWhatMatters}
         style={styles.scroll}
         contentContainerStyle={styles.options}>
