@@ -17,9 +17,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
-  readDir: jest.fn(),
+
   readFile: jest.fn(),
-  stat: jest.fn(),
+
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));

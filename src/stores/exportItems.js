@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import {entryOf} from '../core/backup';
 import {Refusal, SETTINGS_ID} from '../core/library';
 import {store} from '../services/storage';
-import {loadItem} from './libraryStore';
+import {loadItems} from './libraryStore';
 import {unsavedItems} from './saveQueue';
 
 const ITEMS_PER_TURN = 100;
@@ -14,15 +15,12 @@ const ITEMS_PER_TURN = 100;
 export const readItems = async (ids, keep, onProgress) => {
   const kept = [];
   let [done, damaged] = [0, 0];
-  const read = id =>
-    loadItem(id).catch(error => {
-      if (!(error instanceof Refusal)) {
-        throw error;
-      }
-      damaged += 1;
-    });
   for (const some of chunk(ids, ITEMS_PER_TURN)) {
-    const items = await Promise.all(some.map(read));
+    const [refusals, items] = partition(
+      await loadItems(some),
+      item => item instanceof Refusal,
+    );
+    damaged += refusals.length;
     kept.push(...items.filter(Boolean).map(keep));
     done += some.length;
     onProgress?.(done / ids.length);

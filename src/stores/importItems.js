@@ -9,7 +9,7 @@ import {
 } from '../core/library';
 import {tellOtherTabs} from '../services/otherTabs';
 import {store} from '../services/storage';
-import {loadItem, showInLibrary, useLibraryStore} from './libraryStore';
+import {loadItems, showInLibrary, useLibraryStore} from './libraryStore';
 
 const ITEMS_PER_TURN = 200;
 const CHECKING_SHARE = 0.3;
@@ -38,10 +38,11 @@ export const importItems = async (file, onProgress) => {
   const check = async (some, done) => {
     const checked = some.map((entry, index) => parseEntry(entry, done + index));
     items.push(...checked);
-    for (const {id} of checked.filter(item => saved.has(item.id))) {
-      // A damaged item equals nothing, so the file's version arrives beside it.
-      saved.set(id, await loadItem(id).catch(() => null));
-    }
+    // A damaged item equals nothing, so the file's version arrives beside it.
+    const knownIds = checked.map(({id}) => id).filter(id => saved.has(id));
+    (await loadItems(knownIds)).forEach((item, index) =>
+      saved.set(knownIds[index], item),
+    );
   };
   await inTurns(entries, check, share => onProgress(share * CHECKING_SHARE));
 

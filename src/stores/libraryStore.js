@@ -69,11 +69,16 @@ export const loadSearchTexts = async () => {
   }
 };
 
+const unsavedVersion = id => unsavedItem(id) && parseItem(unsavedItem(id));
+
 /** The latest version of an item, saved or not; null if there is none. */
-export const loadItem = async id => {
-  const unsaved = unsavedItem(id);
-  return unsaved ? parseItem(unsaved) : store.get(id);
-};
+export const loadItem = async id => unsavedVersion(id) ?? store.get(id);
+
+/** As `loadItem` for many, with a Refusal in a damaged item's place. */
+export const loadItems = async ids =>
+  (await store.get(ids)).map(
+    (saved, index) => unsavedVersion(ids[index]) ?? saved,
+  );
 
 /** Items are the truth: writing one again mends a row that disagrees with it. */
 export const mendStaleRow = item => {

@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
@@ -179,10 +180,15 @@ export const createStore = (storage, exclusively) => {
     list: ({searchText = false} = {}) =>
       searchText ? listSearchTexts() : listRows(),
 
-    /** The item, or null. Rejects with a Refusal if it is damaged, and keeps it. */
-    get: async id => {
-      const raw = await exclusively(() => storage.getItem(itemKey(id)));
-      return isAbsent(raw) ? null : decodeItem(id, raw);
+    /**
+     * The item, or null. Rejects with a Refusal if it is damaged, and keeps it.
+     * A batch of ids gives an array instead, with a Refusal in a damaged item's place.
+     */
+    get: async idOrBatch => {
+      const stored = await exclusively(() => readItems([idOrBatch].flat()));
+      return Array.isArray(idOrBatch)
+        ? stored.map(({id, raw}) => attempt(decodeItem, id, raw))
+        : decodeItem(idOrBatch, stored[0].raw);
     },
 
     /** Takes an item or a batch. Links to items that do not exist are emptied. */

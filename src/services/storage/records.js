@@ -43,8 +43,11 @@ export const parseRecord = value =>
 export const encodeItem = (item, page) =>
   JSON.stringify({version: FORMAT_VERSION, page, item});
 
-/** The stored item, or a Refusal thrown if it cannot be read. */
+/** The stored item, or null if there is none. Throws a Refusal if it cannot be read. */
 export const decodeItem = (id, raw) => {
+  if (isAbsent(raw)) {
+    return null;
+  }
   const {version, item} = parseStored(raw);
   if (version) {
     checkVersion(version);

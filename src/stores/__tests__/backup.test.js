@@ -109,7 +109,10 @@ test('a backup has the edits that are not saved yet', async () => {
 test('a damaged item is counted, but a failed read stops the backup', async () => {
   await store.put(['a', 'b'].map(id => sampleItem('plan', id)));
   const get = jest.spyOn(store, 'get');
-  get.mockRejectedValueOnce(new Refusal('damagedItem'));
+  get.mockResolvedValueOnce([
+    new Refusal('damagedItem'),
+    sampleItem('plan', 'b'),
+  ]);
   expect(await readLibrary()).toMatchObject({entries: {length: 1}, damaged: 1});
   get.mockRejectedValueOnce(new Error('Disk error'));
   await expect(readLibrary()).rejects.toThrow('Disk error');

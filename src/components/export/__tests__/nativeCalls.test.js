@@ -16,15 +16,6 @@ import {hideToast} from '../../../stores/toastStore';
 import {Toast} from '../../Toast';
 import {BackupButton} from '../BackupButton';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  CachesDirectoryPath: '/caches',
-  appendFile: jest.fn(),
-  exists: jest.fn(),
-  mkdir: jest.fn(),
-  moveFile: jest.fn(),
-  unlink: jest.fn(),
-  writeFile: jest.fn(),
-}));
 jest.mock('@react-navigation/native', () => ({
   useIsFocused: () => true,
   useNavigation: () => ({}),
@@ -233,7 +224,9 @@ test('a backup says when there is nothing, and when it left something out', asyn
   expect(Share.open).not.toHaveBeenCalled();
 
   await store.put([sampleItem('plan', 'damaged'), course]);
-  jest.spyOn(store, 'get').mockRejectedValueOnce(new Refusal('damagedItem'));
+  jest
+    .spyOn(store, 'get')
+    .mockResolvedValueOnce([new Refusal('damagedItem'), course]);
   await wait(1000);
   await press('Back up the library');
   expect(Share.open.mock.lastCall[0].url).toBe(

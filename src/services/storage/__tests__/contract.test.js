@@ -38,6 +38,9 @@ describe.each([
         expect(await Promise.all(items.map(({id}) => store.get(id)))).toEqual(
           items,
         );
+        expect(await store.get([...items.map(({id}) => id), 'absent'])).toEqual(
+          [...items, null],
+        );
         expect(sortBy(await store.list(), 'id')).toEqual(
           sortBy(items.map(rowOf), 'id'),
         );

@@ -9,6 +9,7 @@ import {parseRecord} from '../records';
 /** The five calls on a Map. Set `isFull` to make `put` reject. */
 export const createMemoryStore = () => {
   const items = new Map();
+  const find = id => items.get(id) ?? null;
   const listed = () => [...items.values()].filter(({id}) => id !== SETTINGS_ID);
   const dropDanglingLinks = () =>
     items.forEach((item, id) =>
@@ -24,7 +25,8 @@ export const createMemoryStore = () => {
       searchText
         ? new Map(listed().map(item => [item.id, searchTextOf(item)]))
         : listed().map(rowOf),
-    get: async id => items.get(id) ?? null,
+    get: async idOrBatch =>
+      Array.isArray(idOrBatch) ? idOrBatch.map(find) : find(idOrBatch),
     put: async itemOrBatch => {
       if (store.isFull) {
         throw new Error('Storage is full');

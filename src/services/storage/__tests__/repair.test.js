@@ -70,6 +70,10 @@ test.each([
     {title: 'r1'},
   ]);
   await expect(device.restart().get('r0')).rejects.toMatchObject({code});
+  expect(await device.restart().get(['r0', 'r1'])).toMatchObject([
+    {code},
+    {title: 'r1'},
+  ]);
   expect(await device.storage.getItem('item:r0')).toBe(raw);
   await device.restart().remove('r0');
   expect(await listed(device)).toHaveLength(1);
