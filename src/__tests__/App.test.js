@@ -30,6 +30,17 @@ beforeAll(() => store.put(designFile.items));
 test.each([
   ['the course editor', [/^Two fences/, 'Obstacles'], /Oxer/],
   ['the simulation', [/^Kür sketch/, 'Play'], /Next: Halt and salute/],
+  [
+    'a new step',
+    [
+      /^Kür sketch/,
+      'Add movement',
+      'Lateral work',
+      'Shoulder-in',
+      'More options',
+    ],
+    'Times ridden',
+  ],
   ['a followed plan', [/^Tuesday/, 'Follow'], 'Twice each way.'],
   ['the export screen', [/^Kür sketch/, 'Export'], 'Share / Print'],
   [
