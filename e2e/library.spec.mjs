@@ -1,3 +1,4 @@
+import {expectAccessible} from './support/access.mjs';
 import {
   addItems,
   button,
@@ -30,6 +31,9 @@ test('check 1: empty library', async ({page}) => {
   for (const name of ['New course', 'New routine', 'New plan', 'Open file']) {
     await expect(button(page, name)).toBeVisible();
   }
+  await expectAccessible(page);
+  await button(page, 'New').tap();
+  await expectAccessible(page);
 });
 
 test('an untouched item leaves nothing, and untitled ones are numbered', async ({
@@ -71,6 +75,7 @@ test('search ignores case and accents, and filters combine', async ({page}) => {
   await expect(rows(page)).toHaveCount(2);
   await filter(page, 'Focus', 'Jumping');
   await expect(rows(page)).toHaveText([/Grid/]);
+  await expectAccessible(page);
   await filter(page, 'Type', 'Plan');
   await button(page, 'Show everything').tap();
   await expect(rows(page)).toHaveCount(3);
@@ -95,6 +100,7 @@ test('a swipe offers duplicate and delete, and delete asks first', async ({
   await expect(rows(page)).toHaveCount(2);
 
   await button(page, 'More for Grid').tap();
+  await expectAccessible(page);
   await button(dialog(page), 'Delete').tap();
   await expect(dialog(page)).toContainText('Delete “Grid”?');
   await button(dialog(page), 'Delete').tap();
