@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
 import {
@@ -50,6 +51,18 @@ describe('routines that flow', () => {
       const told = ride.problems.filter(({code}) => code === 'about-turn');
       expect(fading).toEqual(told.map(({stepIndex}) => stepIndex));
     }
+  });
+
+  it('seldom have a join that is too tight to ride', () => {
+    const rides = fc
+      .sample(flowingRoutine(), {seed: SEED, numRuns: 100})
+      .map(routine => planRide(routine));
+    const fades = sumBy(
+      rides,
+      ({problems}) =>
+        problems.filter(({reason}) => reason === 'too-tight').length,
+    );
+    expect(fades / sumBy(rides, 'steps.length')).toBeLessThan(0.015);
   });
 
   it('are ridden as a mirror image on the other rein', () => {

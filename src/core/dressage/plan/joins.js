@@ -1,6 +1,13 @@
 // A join rounds the meeting of two pieces: each gives up some of its length,
 // and two arcs bridge what is left.
-import {RAD_PER_DEG, bearingDeg, distance, leftOfM, wrapDeg} from '../geometry';
+import {
+  RAD_PER_DEG,
+  bearingDeg,
+  distance,
+  leftOfM,
+  limit,
+  wrapDeg,
+} from '../geometry';
 import {cutRadiusM, endOfPiece, leadInPerM, pieceFrom} from '../pieces';
 
 // Slants onto and off a line are ridden as widely as a corner may be.
@@ -9,6 +16,9 @@ const SLANT_RADIUS_M = 5;
 const SIDEWAYS_RADIUS_M = 3;
 // Where the line runs on but the body has to turn to it.
 const YAW_DEG_PER_M = 20;
+const MAX_STRAIGHTEN_DEG = 25;
+// Past this the horse would step straight across, so it turns with the line.
+const MAX_JOIN_YAW_DEG = 68;
 
 /** The length that each piece would give up to a corner between them. */
 export function cornerTrimM(before, after, cornerRadiusM) {
@@ -23,6 +33,13 @@ export function cornerTrimM(before, after, cornerRadiusM) {
     Math.min(radiusM, cutRadiusM(turnDeg)) * leadInPerM(turnDeg),
     Math.abs(after.yawDeg - before.yawDeg) / YAW_DEG_PER_M,
   );
+}
+
+/** Steep sideways work leaves and reaches a stop already stepping sideways. */
+export function stopBeside({x, y, headingDeg}, piece) {
+  const yawDeg =
+    piece.yawDeg - limit(piece.yawDeg, -MAX_STRAIGHTEN_DEG, MAX_STRAIGHTEN_DEG);
+  return {x, y, headingDeg: headingDeg - yawDeg, yawDeg};
 }
 
 /**
@@ -84,9 +101,11 @@ export function bridge(from, fromYawDeg, to, toYawDeg, share) {
   const axisDegPerM =
     (endOfPiece(second).headingDeg + toYawDeg - from.headingDeg - fromYawDeg) /
     (first.lengthM + second.lengthM);
+  const evenYawDeg =
+    fromYawDeg + (axisDegPerM - first.turnDegPerM) * first.lengthM;
   first.yawDeg = fromYawDeg;
-  first.yawDegPerM = axisDegPerM - first.turnDegPerM;
-  second.yawDeg = fromYawDeg + first.yawDegPerM * first.lengthM;
-  second.yawDegPerM = axisDegPerM - second.turnDegPerM;
+  second.yawDeg = limit(evenYawDeg, -MAX_JOIN_YAW_DEG, MAX_JOIN_YAW_DEG);
+  first.yawDegPerM = (second.yawDeg - fromYawDeg) / first.lengthM;
+  second.yawDegPerM = (toYawDeg - second.yawDeg) / second.lengthM;
   return [first, second];
 }

@@ -1,15 +1,17 @@
 // Turns the sections of the steps between two stops into one smooth line.
 import {advance, distance, leftOfM, limit, wrapDeg} from '../geometry';
 import {SADDLE_TO_NOSE_M} from '../horse';
-import {endOfPiece, insidePoint, pieceFrom} from '../pieces';
+import {endOfPiece, insidePoint, pieceClearanceM, pieceFrom} from '../pieces';
 import {axisDegAt, pointAt} from '../play/lookup';
-import {bridge, cornerTrimM, stopTrimM} from './joins';
+import {bridge, cornerTrimM, stopBeside, stopTrimM} from './joins';
 import {gatherStrands, sliceStrand} from './strands';
 
 const CORNER_DEG = 30;
 const RUN_OUT_M = 4;
-// Beside a stop the horse is slow, so it does most of its turning there.
-const STOP_SHARE = 0.32;
+// Beside a stop the horse is slow, so it does most of its turning there, and
+// all the more where a wider turn would meet the boards.
+const STOP_SHARES = [0.32, 0.16, 0.08, 0.04];
+const JOIN_CLEARANCE_M = 0.55;
 
 /** A line that starts or ends square to a wall leaves room for the horse. */
 function openTrimM(end, way, arenaLengthM) {
@@ -59,7 +61,7 @@ function abreastM(line, point, {fromM, toM}) {
   return (lowM + highM) / 2;
 }
 
-function lay(strands, trims, fromStop, toStop) {
+function lay(strands, trims, {fromStop, toStop, arenaLengthM}) {
   const line = [];
   let lengthM = 0;
   let headingDeg = (fromStop ?? strands[0].pieces[0]).headingDeg;
@@ -78,30 +80,39 @@ function lay(strands, trims, fromStop, toStop) {
     headingDeg += piece.turnDegPerM * piece.lengthM;
     lengthM += piece.lengthM;
   };
+  const isClear = arcs =>
+    arcs.every(arc => pieceClearanceM(arc, arenaLengthM) >= JOIN_CLEARANCE_M);
   const joins = [];
-  const join = (to, toYawDeg, share) => {
+  const join = (to, toYawDeg, shares) => {
     const last = line[line.length - 1];
     const from = last ? endOfPiece(last) : fromStop;
-    const fromM = lengthM;
+    const [fromM, count] = [lengthM, line.length];
     if (from && to) {
-      bridge(from, last?.yawDeg ?? 0, to, toYawDeg, share).forEach(add);
+      const ways = shares.map(share =>
+        bridge(from, (last ?? fromStop).yawDeg, to, toYawDeg, share),
+      );
+      (ways.find(isClear) ?? ways[0]).forEach(add);
     }
-    joins.push({fromM, toM: lengthM});
+    joins.push({fromM, toM: lengthM, arcs: line.slice(count)});
   };
   strands.forEach((strand, index) => {
     const toM = strand.lengthM - trims[index + 1];
     const pieces = sliceStrand(strand, trims[index], toM);
-    join(pieces[0], pieces[0].yawDeg, index ? 0.5 : STOP_SHARE);
+    join(pieces[0], pieces[0].yawDeg, index ? [0.5] : STOP_SHARES);
     pieces.forEach(add);
   });
-  join(toStop, 0, 1 - STOP_SHARE);
+  join(
+    toStop,
+    toStop?.yawDeg,
+    STOP_SHARES.map(share => 1 - share),
+  );
   return {line, joins, lengthM};
 }
 
-function planWhole(sections, endTrimsM, fromStop, toStop) {
+function planWhole(sections, endTrimsM, bounds) {
   const {strands, ends} = gatherStrands(sections);
   const trims = trimsOf(strands, endTrimsM);
-  const {line, joins, lengthM} = lay(strands, trims, fromStop, toStop);
+  const {line, joins, lengthM} = lay(strands, trims, bounds);
   const markIn = (join, atM) =>
     Math.abs(axisDegAt(line, join.toM) - axisDegAt(line, join.fromM)) >
     CORNER_DEG
@@ -137,9 +148,11 @@ function runOut(end, way, cornerRadiusM) {
  * The ridden `line`, its `joins`, and `marks` where each section starts and
  * the last one ends. A mark in a corner also says where that starts and ends.
  */
-export function planLine(sections, fromStop, toStop, arenaLengthM) {
+export function planLine(sections, fromSpot, toSpot, arenaLengthM) {
   const [first, last] = [sections[0], sections[sections.length - 1]];
   const lastPiece = last.section.pieces[last.section.pieces.length - 1];
+  const fromStop = fromSpot && stopBeside(fromSpot, first.section.pieces[0]);
+  const toStop = toSpot && stopBeside(toSpot, lastPiece);
   const planEnd = (stop, end, way, {cornerRadiusM}) => {
     const trimM = stop
       ? stopTrimM(stop, end, way)
@@ -159,8 +172,7 @@ export function planLine(sections, fromStop, toStop, arenaLengthM) {
   const whole = planWhole(
     [...before.more, ...sections, ...after.more],
     [before.trimM, after.trimM],
-    fromStop,
-    toStop,
+    {fromStop, toStop, arenaLengthM},
   );
   return {
     ...whole,

@@ -1,11 +1,11 @@
 import {indexAt} from '../play/lookup';
+import {MAX_CRUISE_MPS, speedLimitMps, steadied, turnsNear} from './steady';
 
 // Half of a change of pace falls on each side of its letter.
 const HALF_TRANSITION_SEC = 0.5;
-const BRAKING_SEC = 1.5;
+const BRAKING_SEC = 1.2;
 const MAX_CARRY_OVER_MPS = 0.9;
 
-const MAX_CRUISE_MPS = 7.6;
 const RAMP_SHARES = [1, 0.7, 0.45];
 
 const meanMps = span => (span.toM - span.fromM) / (span.endSec - span.startSec);
@@ -18,16 +18,27 @@ function meetingMps(before, after) {
 
 /**
  * Keys of speed (see progressAt) that cover each span's distance in exactly
- * its time, easing from one span into the next.
+ * its time, easing from one span into the next and steadying for sharp `turns`.
  */
-export function planPace(spans, fromStop, toStop, brakingSec = BRAKING_SEC) {
+export function planPace(
+  spans,
+  fromStop,
+  toStop,
+  {turns = [], brakingSec = BRAKING_SEC},
+) {
   const keys = [];
-  let startMps = fromStop ? 0 : meanMps(spans[0]);
+  let startMps = fromStop
+    ? 0
+    : Math.min(meanMps(spans[0]), speedLimitMps(turns, spans[0].fromM));
   spans.forEach((span, index) => {
     const {startSec, endSec, fromM, toM} = span;
     const next = spans[index + 1];
     const lastMps = toStop ? 0 : meanMps(span);
-    const endMps = next ? meetingMps(span, next) : lastMps;
+    const near = turnsNear(turns, span);
+    const endMps = Math.min(
+      next ? meetingMps(span, next) : lastMps,
+      speedLimitMps(near, toM),
+    );
     const seconds = endSec - startSec;
     const ramps = share => {
       const [inSec, outSec] = [startMps, endMps].map(
@@ -44,7 +55,7 @@ export function planPace(spans, fromStop, toStop, brakingSec = BRAKING_SEC) {
     const {inSec, outSec, cruiseMps} =
       RAMP_SHARES.map(ramps).find(ramp => ramp.cruiseMps <= MAX_CRUISE_MPS) ??
       ramps(RAMP_SHARES[RAMP_SHARES.length - 1]);
-    keys.push(
+    const own = [
       {
         startSec,
         startM: fromM,
@@ -63,7 +74,8 @@ export function planPace(spans, fromStop, toStop, brakingSec = BRAKING_SEC) {
         speedMps: cruiseMps,
         gainMps2: (endMps - cruiseMps) / outSec,
       },
-    );
+    ];
+    keys.push(...steadied(own, span, endMps, near));
     startMps = endMps;
   });
   const {endSec, toM} = spans[spans.length - 1];

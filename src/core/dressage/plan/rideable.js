@@ -11,13 +11,33 @@ import {secAtM} from './pace';
 
 // Leaves a margin under the 200 that the body never exceeds.
 const MAX_TURN_DEG_PER_SEC = 185;
-// The most that taking up a lateral position adds to it.
-const POSITION_DEG_PER_SEC = 125;
+// An eased change is half as fast again in its middle.
+const EASE_PEAK = 1.5;
 const MAX_ARC_DEG = 200;
 const MIN_CLEARANCE_M = 0.3;
 const MAX_YAW_DEG = 76;
+// A fade further from the join than this would not ease it.
+const NEAR_SEC = 2;
 const SAMPLE_SEC = 0.05;
 const MAX_SAMPLES = 80;
+
+const keysOver = (keys, fromSec, toSec) =>
+  keys.slice(
+    indexAt(keys, 'startSec', fromSec),
+    indexAt(keys, 'startSec', toSec) + 2,
+  );
+
+/** A bound on turning that spares most joins the cost of being watched. */
+function mostDegPerSec(run, pace, arcs, fromSec, toSec) {
+  const speedsMps = keysOver(pace, fromSec, toSec).map(key => key.speedMps);
+  const degsPerM = arcs.map(arc => Math.abs(arc.turnDegPerM + arc.yawDegPerM));
+  const takeUps = keysOver(run.angles, fromSec, toSec).map((key, at, keys) => {
+    const {values, startSec} = keys[at - 1] ?? key;
+    const changeDeg = Math.abs(key.values[0] - values[0]);
+    return changeDeg && (EASE_PEAK * changeDeg) / (key.startSec - startSec);
+  });
+  return Math.max(...speedsMps) * Math.max(...degsPerM) + Math.max(...takeUps);
+}
 
 function turnsTooFast(run, fromSec, toSec) {
   const facingDeg = sec => {
@@ -43,36 +63,23 @@ const isMisshapen = (piece, arenaLengthM) =>
 
 /** The times between passes at which a run has a join that no horse rides. */
 export function unrideableSecs(run, passes, joins) {
-  return joins.flatMap(({phase: {line, pace}, fromM, toM}) => {
+  return joins.flatMap(({phase: {pace}, fromM, toM, arcs}) => {
     const [fromSec, toSec] = [secAtM(pace, fromM), secAtM(pace, toM)];
     const sec = (fromSec + toSec) / 2;
     const index = indexAt(passes, 'startSec', sec);
     const near = passes.slice(Math.max(0, index - 1), index + 2);
-    const first = indexAt(line, 'startM', fromM);
-    const arcs = line.slice(first, first + 2);
-    // A bound that spares most joins the cost of being watched.
-    const fastestMps = Math.max(
-      ...pace
-        .slice(
-          indexAt(pace, 'startSec', fromSec),
-          indexAt(pace, 'startSec', toSec) + 2,
-        )
-        .map(key => key.speedMps),
-    );
-    const mostDegPerSec =
-      fastestMps *
-        Math.max(
-          ...arcs.map(arc => Math.abs(arc.turnDegPerM + arc.yawDegPerM)),
-        ) +
-      (near.some(pass => pass.holds.length) ? POSITION_DEG_PER_SEC : 0);
     const isUnrideable =
       arcs.some(arc => isMisshapen(arc, run.arenaLengthM)) ||
-      (mostDegPerSec > MAX_TURN_DEG_PER_SEC &&
+      (mostDegPerSec(run, pace, arcs, fromSec, toSec) > MAX_TURN_DEG_PER_SEC &&
         !near.some(pass => isOffPace(pass.route.setting)) &&
         turnsTooFast(run, fromSec, toSec));
     const {startSec, endSec} = passes[index];
-    return isUnrideable
-      ? [minBy([startSec, endSec], at => Math.abs(at - sec))]
+    const edgeSecs = [startSec, endSec].filter(
+      at =>
+        at > run.startSec && at > fromSec - NEAR_SEC && at < toSec + NEAR_SEC,
+    );
+    return isUnrideable && edgeSecs.length
+      ? [minBy(edgeSecs, at => Math.abs(at - sec))]
       : [];
   });
 }

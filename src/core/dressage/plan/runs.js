@@ -11,7 +11,8 @@ import {planTravel} from './travel';
 // The end of braking and the start of moving off belong to the stop.
 const HALT_EDGE_SEC = 0.5;
 // Other work on the spot needs its time, and lends it only to a very short line.
-const BUSY_EDGE_SEC = 0.3;
+const BUSY_EDGE_SEC = 0.4;
+const TURN_EDGE_SEC = 0.1;
 const SHORT_LINE_SEC = 2;
 
 /** Splits a list before each item for which `startsGroup` holds. */
@@ -31,7 +32,8 @@ function edgeSec({route: {spot, setting}, startSec, endSec}, neighbour) {
     return 0;
   }
   const isShort = neighbour.endSec - neighbour.startSec <= SHORT_LINE_SEC;
-  const busySec = isShort ? BUSY_EDGE_SEC : 0;
+  const spareSec = spot.turnDeg ? TURN_EDGE_SEC : BUSY_EDGE_SEC;
+  const busySec = isShort ? spareSec : 0;
   const wantedSec = setting.gait === 'halt' ? HALT_EDGE_SEC : busySec;
   return Math.min(wantedSec, (endSec - startSec) / 4);
 }

@@ -1,46 +1,19 @@
 // Plans the work on one spot, between two stretches of travel.
-import {ARENA_WIDTH_M} from '../arena';
-import {advance} from '../geometry';
-import {RHYTHMS, SADDLE_TO_NOSE_M, SADDLE_TO_TAIL_M} from '../horse';
+import {RHYTHMS} from '../horse';
 import {fieldOf} from '../movements';
 import {isOffPace} from '../problems';
-import {alongSpot} from '../spot';
+import {shiftForRoom} from '../spot';
 import {planPace} from './pace';
 
-// Halted square to the boards, the horse must still be at its letter.
-const HALT_ROOM_M = 1.1;
-const TURN_SAMPLES = 16;
 const TURN_EASE_SEC = 0.8;
 const TURN_BEND_DEG = 20;
 const TURN_FLEXION_DEG = 14;
 
 /** Moves the whole station, so that the horse stays clear of the boards. */
 export function placeStation(passes, arenaLengthM) {
-  const points = passes.flatMap(({route: {spot}}) => {
-    const samples = spot.turnDeg ? TURN_SAMPLES : 1;
-    return Array.from({length: samples + 1}, (_, index) =>
-      alongSpot(spot, index / samples),
-    ).flatMap(at => [
-      advance(at, at.headingDeg, spot.turnDeg ? SADDLE_TO_NOSE_M : HALT_ROOM_M),
-      advance(at, at.headingDeg, -SADDLE_TO_TAIL_M),
-    ]);
-  });
-  const inwardM = (axis, sizeM) => {
-    const values = points.map(point => point[axis]);
-    return (
-      Math.max(0, -Math.min(...values)) -
-      Math.max(0, Math.max(...values) - sizeM)
-    );
-  };
-  const [acrossM, alongM] = [
-    inwardM('x', ARENA_WIDTH_M),
-    inwardM('y', arenaLengthM),
-  ];
-  return passes.map(({route: {spot}}) => ({
-    ...spot,
-    x: spot.x + acrossM,
-    y: spot.y + alongM,
-  }));
+  const spots = passes.map(pass => pass.route.spot);
+  const {x, y} = shiftForRoom(spots, arenaLengthM);
+  return spots.map(spot => ({...spot, x: spot.x + x, y: spot.y + y}));
 }
 
 function legsOf({route, moveFromSec: startSec, moveToSec: endSec}) {
@@ -98,6 +71,6 @@ export function planSpot(pass, spot) {
   pass.counts = counts;
   pass.holds = spot.turnDeg ? [holdOf(pass)] : [];
   const whole = {startSec, endSec, fromM: 0, toM: 1};
-  const easeSec = spot.turnDeg ? TURN_EASE_SEC : TURN_EASE_SEC / 2;
-  return {startSec, spot, pace: planPace([whole], true, true, easeSec)};
+  const brakingSec = spot.turnDeg ? TURN_EASE_SEC : TURN_EASE_SEC / 2;
+  return {startSec, spot, pace: planPace([whole], true, true, {brakingSec})};
 }

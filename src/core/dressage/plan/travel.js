@@ -5,9 +5,11 @@ import {gaitsOf, paceSpansOf} from './changes';
 import {holdOf} from './holds';
 import {planLine} from './line';
 import {planPace, secAtM} from './pace';
+import {sharpTurnsOf} from './steady';
 
 const HURRY = 1.1;
 const LETTER_LEEWAY_M = 0.4;
+const IN_TURN_SHARE = 0.4;
 const COUNTED_SECTIONS = {
   serpentine: 'loop',
   loop: 'loop',
@@ -57,8 +59,10 @@ function easeHurry({route, marks, moveFromSec, moveToSec}, isFirst, isLast) {
       (to.atM - marks[marks.length - 2].atM) / 3,
     ),
   );
-  from.atM += isFirst ? 0 : giveM;
-  to.atM -= isLast ? 0 : giveM;
+  // Inside a turn, each metre of line passes more than a metre of the letter.
+  const shareAt = mark => (mark.afterM > mark.beforeM ? IN_TURN_SHARE : 1);
+  from.atM += isFirst ? 0 : giveM * shareAt(from);
+  to.atM -= isLast ? 0 : giveM * shareAt(to);
 }
 
 /** Gives each pass its `marks`, `gaits`, `holds` and `counts`. */
@@ -85,7 +89,9 @@ export function planTravel(passes, fromStop, toStop, arenaLengthM) {
     startSec: passes[0].moveFromSec,
     line,
     lengthM,
-    pace: planPace(paceSpans.flat(), fromStop, toStop),
+    pace: planPace(paceSpans.flat(), fromStop, toStop, {
+      turns: sharpTurnsOf(joins.flatMap(join => join.arcs)),
+    }),
     fromStop: Boolean(fromStop),
     toStop: Boolean(toStop),
   };

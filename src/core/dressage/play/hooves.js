@@ -57,7 +57,11 @@ export function footfallOf(run, hoof, at) {
     const middleSec = landedSec + stanceSec / 2;
     const phase = itemAt(run.phases, middleSec);
     if (phase.line) {
-      const {speedMps} = progressAt(phase.pace, middleSec);
+      // In a transition the horse may be much faster as the hoof lands.
+      const speedMps = Math.max(
+        progressAt(phase.pace, middleSec).speedMps,
+        row.count > 1 ? 0 : progressAt(phase.pace, landedSec).speedMps,
+      );
       stanceSec /= Math.max(1, (stanceSec * speedMps) / MAX_STANCE_M);
     }
   }

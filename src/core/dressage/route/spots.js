@@ -1,7 +1,7 @@
 // Halts, rein-back, piaffe and turns, as shapes (see lines.js) that give a
 // `spot` in place of sections.
 import {inwardDeg} from '../arena';
-import {advance, wrapDeg} from '../geometry';
+import {advance, distance, wrapDeg} from '../geometry';
 import {
   SADDLE_TO_HIPS_M,
   SADDLE_TO_SHOULDERS_M,
@@ -9,7 +9,7 @@ import {
 } from '../horse';
 import {fieldOf} from '../movements';
 import {clearanceM, insidePoint} from '../pieces';
-import {alongSpot, standingAt} from '../spot';
+import {alongSpot, shiftForRoom, standingAt} from '../spot';
 import {ABOUT_TURN_DEG, reinAtWall, squareDeg, turnSizeDeg} from './rein';
 
 const TURN_LEEWAY_DEG = 45;
@@ -19,6 +19,8 @@ const MAX_PIROUETTE_DIAMETER_M = 5;
 const HALF_TURN_CREEP_M = 0.35;
 // A wider working half-pirouette starts off the line, so as not to end far off.
 const MAX_END_OFFSET_M = 2.4;
+// A working pirouette that had to move further in would miss its letter.
+const MAX_OFF_LETTER_M = 3;
 
 /** A horse that comes to a wall at an angle turns onto the track to stop. */
 function facingDeg({movement, from, arena, headingDeg, aheadDeg}) {
@@ -30,24 +32,25 @@ function facingDeg({movement, from, arena, headingDeg, aheadDeg}) {
   }
   if (inward !== null && turnSizeDeg(headingDeg, inward) > 90.01) {
     const ahead = aheadDeg();
-    const rein =
-      reinAtWall(from, headingDeg, arena) ||
-      reinAtWall(from, ahead ?? inward, arena);
-    const leadsOn = fromDeg => turnSizeDeg(fromDeg, ahead) <= ABOUT_TURN_DEG;
     const isSlanting = turnSizeDeg(headingDeg, inward) < 150;
+    const rein = reinAtWall(from, headingDeg, arena);
+    const reinAhead = reinAtWall(from, ahead ?? inward, arena);
+    const trackDeg = inward - 90 * (isSlanting ? rein : reinAhead || rein);
     const goesOn =
       ahead === null
         ? isSlanting
-        : leadsOn(headingDeg) || (isSlanting && leadsOn(inward - rein * 90));
-    if (goesOn && rein && movement.turnDeg !== 180) {
-      return inward - rein * 90;
+        : (isSlanting || reinAhead) &&
+          turnSizeDeg(trackDeg, ahead) <= ABOUT_TURN_DEG;
+    if (goesOn && movement.turnDeg !== 180) {
+      return trackDeg;
     }
   }
   const square = squareDeg(headingDeg);
   return turnSizeDeg(headingDeg, square) < 6 ? square : headingDeg;
 }
 
-function turn({step, movement, standing, aheadDeg}, start, side) {
+function turn(setting, start, side) {
+  const {step, movement, from, standing, arenaLengthM, aheadDeg} = setting;
   const diameterM = fieldOf(step, 'circleDiameterM') ?? 0;
   if (diameterM > MAX_PIROUETTE_DIAMETER_M) {
     return {reason: 'too-wide', maxDiameterM: MAX_PIROUETTE_DIAMETER_M};
@@ -62,16 +65,20 @@ function turn({step, movement, standing, aheadDeg}, start, side) {
   const onForehand = movement.key === 'turn-on-forehand';
   const isHalf = movement.turnDeg === 180;
   const outM = isHalf && !standing ? diameterM - MAX_END_OFFSET_M : 0;
-  return {
-    spot: {
-      ...start,
-      ...advance(start, start.headingDeg - side * 90, Math.max(0, outM)),
-      turnDeg: usualDeg + extraDeg,
-      pivotM: onForehand ? SADDLE_TO_SHOULDERS_M : -SADDLE_TO_HIPS_M,
-      creepM: isHalf && !onForehand ? HALF_TURN_CREEP_M : 0,
-      radiusM: diameterM / 2,
-    },
+  const spot = {
+    ...start,
+    ...advance(start, start.headingDeg - side * 90, Math.max(0, outM)),
+    turnDeg: usualDeg + extraDeg,
+    pivotM: onForehand ? SADDLE_TO_SHOULDERS_M : -SADDLE_TO_HIPS_M,
+    creepM: isHalf && !onForehand ? HALF_TURN_CREEP_M : 0,
+    radiusM: diameterM / 2,
   };
+  const shift = diameterM && shiftForRoom([spot], arenaLengthM);
+  return shift &&
+    distance(from, {x: spot.x + shift.x, y: spot.y + shift.y}) >
+      MAX_OFF_LETTER_M
+    ? {reason: 'leaves-arena'}
+    : {spot};
 }
 
 export function onTheSpot(setting, side) {
