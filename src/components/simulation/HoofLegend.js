@@ -33,6 +33,7 @@ export const HoofLegend = memo(({style}) => {
 
 const styles = StyleSheet.create({
   legend: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

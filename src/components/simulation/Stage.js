@@ -39,7 +39,10 @@ export const Stage = ({routine, ride, playback, view, seenFrom}) => {
             covered={closeUp.covered}
             showsLine={showsAhead}
           />
-          <HoofLegend style={styles.legend} />
+          <View
+            style={[styles.legend, {left: closeUp.legendLeftPx + space.sm}]}>
+            <HoofLegend />
+          </View>
         </View>
       )}
       {card && ride.steps[stepIndex].lateral && (
@@ -56,7 +59,7 @@ const styles = StyleSheet.create({
   legend: {
     position: 'absolute',
     bottom: space.sm,
-    alignSelf: 'center',
-    maxWidth: '96%',
+    right: space.sm,
+    alignItems: 'center',
   },
 });

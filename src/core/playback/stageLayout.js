@@ -8,6 +8,8 @@ const HEAD_ON_ASPECT = 0.65;
 const LARGE_STAGE_PX = 600;
 // In a narrower close-up an upright card would cover the horse, and the legend takes two lines.
 const NARROW_PX = 330;
+// On a lower stage the card reaches down to the legend, which then stands beside it.
+const LOW_PX = 340;
 
 function cardBox({leftPx, roomPx, isFlat, stagePx}) {
   if (isFlat) {
@@ -47,6 +49,7 @@ export function stageLayout(ride, view, stagePx) {
     const arenaLeftPx = Math.max((widthPx - arenaPx) / 2, besideCardPx);
     return {card, arena: {leftPx: arenaLeftPx, widthPx: arenaPx}};
   }
+  const legendLeftPx = heightPx < LOW_PX ? besideCardPx : 0;
   return {
     card,
     arena: view === 'both' ? {leftPx: 0, widthPx: sharedArenaPx} : null,
@@ -54,10 +57,11 @@ export function stageLayout(ride, view, stagePx) {
       leftPx,
       widthPx: roomPx,
       heightPx: heightPx - GAP_PX,
+      legendLeftPx,
       covered: {
         leftPx: besideCardPx,
         topPx: card && isNarrow ? CARD.flatHeightPx + GAP_PX : 0,
-        bottomPx: isNarrow ? 52 : 34,
+        bottomPx: isNarrow || legendLeftPx ? 52 : 34,
       },
     },
   };
