@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   zoom: {
     position: 'absolute',
-    right: space.xs,
+    right: space.lg,
     bottom: space.xs,
     gap: space.sm,
     pointerEvents: 'box-none',

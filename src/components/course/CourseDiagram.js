@@ -1,24 +1,20 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {courseDiagram} from '../../core/course';
+import {fitCamera} from '../../core/course/camera';
 import {Drawing} from '../arena/Drawing';
 
-/** A whole course as a still picture. */
-export const CourseDiagram = ({
-  course,
-  widthPx,
-  heightPx,
-  seenFrom = 'A',
-  style,
-}) => {
+/** A whole course as a still picture, with the arena's long side across the screen. */
+export const CourseDiagram = ({course, widthPx}) => {
   const {t} = useTranslation();
+  const {arenaWidthM, arenaLengthM} = course;
+  const seenFrom = arenaLengthM > arenaWidthM ? 'side' : 'A';
+  const {pxPerM} = fitCamera(course, {widthPx, heightPx: widthPx});
+  const heightPx = widthPx - Math.abs(arenaLengthM - arenaWidthM) * pxPerM;
   const shapes = useMemo(
     () => courseDiagram({course, widthPx, heightPx, seenFrom, t}),
     [course, widthPx, heightPx, seenFrom, t],
   );
-  const label = t('course.plan', {
-    width: course.arenaWidthM,
-    length: course.arenaLengthM,
-  });
-  return <Drawing {...{shapes, widthPx, heightPx, label, style}} />;
+  const label = t('course.plan', {width: arenaWidthM, length: arenaLengthM});
+  return <Drawing {...{shapes, widthPx, heightPx, label}} />;
 };

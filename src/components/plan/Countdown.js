@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {type} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
 import {AppText} from '../AppText';
-import {useCountdown} from './useCountdown';
+import {useCountdown} from '../../hooks/useCountdown';
 
 /** Runs on past zero: when to move on is the trainer's decision. */
 export const Countdown = ({minutes, isRunning}) => {

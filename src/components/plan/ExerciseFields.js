@@ -11,7 +11,7 @@ import {ListRow} from '../ListRow';
 import {NumberField} from '../NumberField';
 import {TextField} from '../TextField';
 import {KIND_ICONS} from '../library';
-import {useLink} from './useLink';
+import {useLink} from '../../hooks/useLink';
 
 export const ExerciseFields = ({draft, fallbackName, onChange, onPick}) => {
   const {t} = useTranslation();

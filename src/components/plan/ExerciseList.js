@@ -4,7 +4,7 @@ import {TOUCH_PX, space} from '../../constants/theme';
 import {DragHandle} from '../DragHandle';
 import {SortableRows} from '../SortableRows';
 import {ExerciseRow} from './ExerciseRow';
-import {useExerciseEdits} from './useExerciseEdits';
+import {useExerciseEdits} from '../../hooks/useExerciseEdits';
 
 const FIRST_SCREEN_ROWS = 5;
 

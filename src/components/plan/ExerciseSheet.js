@@ -10,7 +10,7 @@ import {ExerciseActions} from './ExerciseActions';
 import {ExerciseFields} from './ExerciseFields';
 import {LinkPicker} from './LinkPicker';
 import {ReadyMadePicker} from './ReadyMadePicker';
-import {useExerciseEdits} from './useExerciseEdits';
+import {useExerciseEdits} from '../../hooks/useExerciseEdits';
 
 const PICKERS = {
   link: {titleKey: 'plan.link.choose', Picker: LinkPicker},

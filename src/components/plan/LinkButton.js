@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../Button';
 import {KIND_ICONS} from '../library';
-import {useLink} from './useLink';
+import {useLink} from '../../hooks/useLink';
 
 /** Opens an exercise's course or routine over this screen, or plays a built-in one. */
 export const LinkButton = ({exercise, style}) => {

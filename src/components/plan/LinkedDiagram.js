@@ -5,13 +5,10 @@ import {useSize} from '../../hooks/useSize';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {loadItem} from '../../stores/libraryStore';
 import {Notice} from '../Notice';
-import {CourseDiagram} from '../course/CourseDiagram';
+import {CourseDiagram} from '../course';
 import {LinkButton} from './LinkButton';
 import {RoutineDiagram} from './RoutineDiagram';
-import {useLink} from './useLink';
-
-// Seen from the side, an arena lies across the screen and leaves room for the words.
-const COURSE_ASPECT = 1.5;
+import {useLink} from '../../hooks/useLink';
 
 export const LinkedDiagram = ({exercise}) => {
   const link = useLink(exercise.linkedId);
@@ -40,12 +37,7 @@ export const LinkedDiagram = ({exercise}) => {
     <View style={styles.card}>
       <View style={styles.picture} onLayout={onLayout}>
         {drawn === 'course' && (
-          <CourseDiagram
-            course={item}
-            seenFrom="side"
-            widthPx={size.widthPx}
-            heightPx={size.widthPx / COURSE_ASPECT}
-          />
+          <CourseDiagram course={item} widthPx={size.widthPx} />
         )}
         {drawn === 'routine' && (
           <RoutineDiagram

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import {footprintOf} from './catalogue';
 import {lineLengthM} from './curve';
-import {boundsOf, roundToCm, wrapDeg} from './geometry';
+import {boundsOf, roundToCm, compassDeg} from './geometry';
 
 const ceilToCm = metres => Math.ceil(metres * 100 - 1e-6) / 100;
 
@@ -26,7 +26,7 @@ const nearestFittingDeg = ({libraryKey, rotationDeg}, arena) => {
   }
   for (let offDeg = 1; offDeg <= 90; offDeg++) {
     const deg = [rotationDeg - offDeg, rotationDeg + offDeg]
-      .map(wrapDeg)
+      .map(compassDeg)
       .find(fits);
     if (deg !== undefined) {
       return deg;

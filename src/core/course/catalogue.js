@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import entries from '../../assets/data/obstacles.json';
-import {boundsOf, placePoint, rectangle} from './geometry';
+import {boundsOf, localPoint, placePoint, rectangle} from './geometry';
 
 const WING_M = 0.6;
 
@@ -66,4 +66,14 @@ export const kindOf = obstacle => BY_KEY[obstacle.libraryKey];
 export const footprintOf = obstacle => {
   const {widthM, depthM} = kindOf(obstacle);
   return rectangle(widthM, depthM).map(corner => placePoint(corner, obstacle));
+};
+
+/** How far a point lies outside the obstacle's footprint. */
+export const gapToObstacleM = (point, obstacle) => {
+  const {widthM, depthM} = kindOf(obstacle);
+  const {x, y} = localPoint(point, obstacle);
+  return Math.hypot(
+    Math.max(0, Math.abs(x) - widthM / 2),
+    Math.max(0, Math.abs(y) - depthM / 2),
+  );
 };

@@ -1,4 +1,6 @@
 import clamp from 'lodash/clamp';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import {between} from '../dressage/geometry';
 import {distance} from './geometry';
 
 const SAMPLES_PER_SEGMENT = 16;
@@ -98,6 +100,17 @@ export const sampleCurve = curve => {
     }
   }
   return samples;
+};
+
+/** The point `atM` along the samples; past either end the curve runs straight on. */
+export const pointAlong = (samples, atM) => {
+  const index = clamp(
+    sortedIndexBy(samples, {atM}, 'atM'),
+    1,
+    samples.length - 1,
+  );
+  const [from, to] = [samples[index - 1], samples[index]];
+  return between(from, to, (atM - from.atM) / (to.atM - from.atM || 1));
 };
 
 export const lineLengthM = (points, arena) =>

@@ -1,5 +1,5 @@
 import {clampLine, clampObstacle, clampPoint} from './bounds';
-import {bearingDeg, distance} from './geometry';
+import {compassBearingDeg, distance} from './geometry';
 import {carriesOn, joinPoints, pointsOfStroke, snapPoint} from './lineEdits';
 import {movedTo, snapRotationDeg} from './obstacleEdits';
 
@@ -22,7 +22,8 @@ export const DRAGS = {
   handle:
     ({obstacle}, from, {course}) =>
     to => {
-      const turnDeg = bearingDeg(obstacle, to) - bearingDeg(obstacle, from);
+      const turnDeg =
+        compassBearingDeg(obstacle, to) - compassBearingDeg(obstacle, from);
       const rotationDeg = snapRotationDeg(obstacle.rotationDeg + turnDeg);
       return {obstacle: clampObstacle({...obstacle, rotationDeg}, course)};
     },

@@ -1,13 +1,16 @@
-// Metres, x across and y along, seen from above with A at the bottom.
-// Angles run clockwise, and 0° points from A towards C.
+import {distance} from '../dressage/geometry';
 
-export const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
+// Metres, x across and y along, seen from above with A at the bottom.
+// Angles run clockwise like a compass, and 0° points from A towards C.
+
+export {distance};
 
 export const roundToCm = metres => Math.round(metres * 100) / 100;
 
-export const wrapDeg = deg => ((Math.round(deg) % 360) + 360) % 360;
+/** The same angle in whole degrees from 0 to 359. */
+export const compassDeg = deg => ((Math.round(deg) % 360) + 360) % 360;
 
-export const bearingDeg = (from, to) =>
+export const compassBearingDeg = (from, to) =>
   (Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI;
 
 /** Where a point given in an object's own frame lies once the object is placed. */

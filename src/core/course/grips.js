@@ -1,9 +1,9 @@
 import minBy from 'lodash/minBy';
 import {isInView} from './camera';
-import {kindOf} from './catalogue';
+import {gapToObstacleM, kindOf} from './catalogue';
 import {curveThrough, sampleCurve} from './curve';
-import {distance, distanceToSegment, localPoint, placePoint} from './geometry';
-import {labelSpots} from './labels';
+import {distance, distanceToSegment, placePoint} from './geometry';
+import {placeLabels} from './labels';
 
 // Half of a 44 px target, so that a 10 cm pole is as easy to hit as a button.
 const REACH_PX = 22;
@@ -16,19 +16,26 @@ export const handleSpot = (obstacle, camera) => {
   return {x: 0, y: shows ? y : -y};
 };
 
-const gapToObstacleM = (point, obstacle, course, pxPerM) => {
+// A cone standing within a combination must win over the combination.
+const bulkPx = obstacle => {
   const {widthM, depthM} = kindOf(obstacle);
-  const local = localPoint(point, obstacle);
-  const outsideM = Math.hypot(
-    Math.max(0, Math.abs(local.x) - widthM / 2),
-    Math.max(0, Math.abs(local.y) - depthM / 2),
-  );
-  const gapM = Math.min(
-    outsideM,
-    ...labelSpots(obstacle, course, pxPerM).map(spot => distance(local, spot)),
-  );
-  // A cone standing within a combination must win over the combination.
-  return gapM + (Math.min(widthM * depthM, 40) * 0.1) / pxPerM;
+  return Math.min(widthM * depthM, 40) * 0.1;
+};
+
+// An obstacle is held by itself or by its number.
+const obstacleGrips = (point, course, camera) => {
+  const labels = placeLabels(course, camera);
+  return course.obstacles.map(obstacle => ({
+    grip: {type: 'obstacle', obstacle},
+    gapM:
+      Math.min(
+        gapToObstacleM(point, obstacle),
+        ...labels
+          .filter(({obstacleId}) => obstacleId === obstacle.id)
+          .map(label => distance(point, label)),
+      ) +
+      bulkPx(obstacle) / camera.pxPerM,
+  }));
 };
 
 const gapToLineM = (point, line, course) => {
@@ -45,29 +52,30 @@ const gapToLineM = (point, line, course) => {
 
 /** What a finger put down at `point` takes hold of. Small things come before large ones. */
 export const gripAt = (point, {course, camera, obstacle, line}) => {
-  const nearest = (candidates, gapM) =>
+  const nearest = candidates =>
     minBy(
-      candidates
-        .map(grip => ({grip, gapPx: gapM(grip) * camera.pxPerM}))
-        .filter(({gapPx}) => gapPx <= REACH_PX + 4),
-      'gapPx',
+      candidates.filter(({gapM}) => gapM * camera.pxPerM <= REACH_PX + 4),
+      'gapM',
     )?.grip;
+  const handle = obstacle && {
+    grip: {type: 'handle', obstacle},
+    gapM: distance(point, placePoint(handleSpot(obstacle, camera), obstacle)),
+  };
 
   return (
-    nearest(obstacle ? [{type: 'handle', obstacle}] : [], () =>
-      distance(point, placePoint(handleSpot(obstacle, camera), obstacle)),
-    ) ??
+    nearest(handle ? [handle] : []) ??
     nearest(
-      (line?.points ?? []).map((_, index) => ({type: 'point', line, index})),
-      grip => distance(point, line.points[grip.index]),
+      (line?.points ?? []).map((each, index) => ({
+        grip: {type: 'point', line, index},
+        gapM: distance(point, each),
+      })),
     ) ??
+    nearest(obstacleGrips(point, course, camera)) ??
     nearest(
-      course.obstacles.map(each => ({type: 'obstacle', obstacle: each})),
-      grip => gapToObstacleM(point, grip.obstacle, course, camera.pxPerM),
-    ) ??
-    nearest(
-      course.lines.map(each => ({type: 'line', line: each})),
-      grip => gapToLineM(point, grip.line, course),
+      course.lines.map(each => ({
+        grip: {type: 'line', line: each},
+        gapM: gapToLineM(point, each, course),
+      })),
     ) ?? {type: 'ground'}
   );
 };

@@ -5,4 +5,4 @@ export {courseDiagram, obstacleIcon} from './drawing/diagram';
 export {linePaint} from './drawing/lines';
 export {totalLengthM} from './lineEdits';
 export {effortLabels, fenceCount, inJumpingOrder} from './numbering';
-export {kindMeasure, lineCaption, lineFacts, obstacleFacts} from './wording';
+export {kindMeasure, lineFacts, obstacleFacts} from './wording';

@@ -1,11 +1,19 @@
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import {between} from '../dressage/geometry';
 import {kindOf} from './catalogue';
-import {localPoint, placePoint} from './geometry';
+import {distance, localPoint, placePoint} from './geometry';
 import {effortLabels} from './numbering';
+import {createRoom} from './room';
 
 const GAP_PX = 4;
-// Discs may overlap at the rim, short of each other's figures.
-const LEAST_APART = 0.8;
+// Where on the obstacle's width a leader ends: on the pole, since neighbours' wings may touch.
+const LEADER_END_SHARE = 0.3;
+const LEADER_DOT_PX = 5;
+const TIDY_RINGS_PX = [15, 23, 31, 42, 54];
+const CROWDED_RINGS_PX = [12, 24, 38, 52, 68, 86, 106];
+// Straight out from the wing first.
+const WAYS_DEG = [0, 25, -25, 50, -50, 75, -75, 105, -105, 140, -140];
 
 /** A label's size on the page. It shrinks a little in a crowded, distant view, but stays legible. */
 export const labelSizePx = (text, pxPerM) => {
@@ -18,69 +26,129 @@ export const labelSizePx = (text, pxPerM) => {
   };
 };
 
-/** The obstacle's labels, in its own frame: by the rider's right wing, or the left where a wall is in the way. */
-export const labelSpots = (obstacle, arena, pxPerM) => {
+/** Where the obstacle's labels belong, in its own frame: by the rider's right wing. */
+const wingSpots = (obstacle, pxPerM) => {
   const {widthM, effortsY} = kindOf(obstacle);
-  return effortLabels(obstacle).map((text, index) => {
-    const {widthPx} = labelSizePx(text, pxPerM);
-    const asideM = widthM / 2 + (widthPx / 2 + GAP_PX) / pxPerM;
-    const y = effortsY[index];
-    const right = placePoint({x: asideM, y}, obstacle);
-    const roomM = Math.min(
-      right.x,
-      right.y,
-      arena.arenaWidthM - right.x,
-      arena.arenaLengthM - right.y,
-    );
-    return {text, x: roomM * pxPerM >= widthPx / 2 ? asideM : -asideM, y};
-  });
+  return effortLabels(obstacle).map((text, index) => ({
+    text,
+    x: widthM / 2 + (labelSizePx(text, pxPerM).widthPx / 2 + GAP_PX) / pxPerM,
+    y: effortsY[index],
+  }));
 };
 
-const covers = (label, obstacle) => {
-  const {widthM, depthM} = kindOf(obstacle);
-  const reachM = (widthM + depthM + label.widthM) / 2;
-  if (
-    Math.abs(label.x - obstacle.x) > reachM ||
-    Math.abs(label.y - obstacle.y) > reachM
-  ) {
-    return false;
-  }
-  const {x, y} = localPoint(label, obstacle);
-  return (
-    Math.abs(x) < (widthM + label.heightM) / 2 &&
-    Math.abs(y) < (depthM + label.heightM) / 2
-  );
-};
-
-const collide = (a, b) =>
-  Math.abs(a.x - b.x) < ((a.widthM + b.widthM) / 2) * LEAST_APART &&
-  Math.abs(a.y - b.y) < a.heightM * LEAST_APART;
-
-/**
- * Every label's place in the arena. One that would cover a neighbour crosses to
- * the other wing. One with no room on either side waits for a closer view, since
- * two labels on one spot would leave neither legible.
- */
-export const placeLabels = (obstacles, arena, pxPerM) => {
-  const placed = [];
-  for (const obstacle of obstacles) {
-    for (const {text, x, y} of labelSpots(obstacle, arena, pxPerM)) {
-      const {widthPx, heightPx} = labelSizePx(text, pxPerM);
-      const free = [x, -x]
-        .map(side => ({
-          text,
-          widthM: widthPx / pxPerM,
-          heightM: heightPx / pxPerM,
-          ...placePoint({x: side, y}, obstacle),
-        }))
-        .filter(label => !placed.some(other => collide(label, other)));
-      const clear = free.find(
-        label => !obstacles.some(other => covers(label, other)),
-      );
-      if (free.length) {
-        placed.push(clear ?? free[0]);
+const onRings = ({obstacle, spot}, ringsPx, pxPerM, accepts) => {
+  const {widthM} = kindOf(obstacle);
+  for (const ringPx of ringsPx) {
+    for (const deg of WAYS_DEG) {
+      for (const side of [1, -1]) {
+        const {x, y} = placePoint(
+          {x: ringPx / pxPerM, y: 0},
+          {x: widthM / 2, y: spot.y, rotationDeg: deg},
+        );
+        const place = {
+          ...placePoint({x: side * x, y}, obstacle),
+          leaderTo: placePoint(
+            {x: side * widthM * LEADER_END_SHARE, y: spot.y},
+            obstacle,
+          ),
+        };
+        if (accepts(place)) {
+          return place;
+        }
       }
     }
   }
-  return placed;
+  return undefined;
+};
+
+const leaderDots = (place, pxPerM) =>
+  place.leaderTo
+    ? range(
+        0,
+        1,
+        LEADER_DOT_PX / (distance(place, place.leaderTo) * pxPerM),
+      ).map(share => ({
+        ...between(place.leaderTo, place, share),
+        radiusM: 1 / pxPerM,
+      }))
+    : [];
+
+const findPlaces = (course, view) => {
+  const {pxPerM} = view;
+  const room = createRoom(course, view);
+  const wanted = course.obstacles.flatMap(obstacle =>
+    wingSpots(obstacle, pxPerM).map(spot => ({
+      obstacle,
+      spot,
+      size: labelSizePx(spot.text, pxPerM),
+    })),
+  );
+  const isLegible = disc => room.isInside(disc) && room.isOffWriting(disc);
+  const isClear = disc => isLegible(disc) && room.isOffObstacles(disc);
+  const take = (place, {size}) => {
+    [...room.discsOf(place, size), ...leaderDots(place, pxPerM)].forEach(
+      room.take,
+    );
+    return place;
+  };
+  const wingsOf = ({obstacle, spot: {x, y}}) =>
+    [x, -x].map(side => placePoint({x: side, y}, obstacle));
+
+  // All that fit beside a wing go first, so that no leader takes their place.
+  const atWings = wanted.map(label => {
+    const place = wingsOf(label).find(wing =>
+      room.discsOf(wing, label.size).every(isClear),
+    );
+    return place && take(place, label);
+  });
+  const furtherOff = label => {
+    const discsAt = place => room.discsOf(place, label.size);
+    return (
+      onRings(
+        label,
+        TIDY_RINGS_PX,
+        pxPerM,
+        place =>
+          discsAt(place).every(isClear) &&
+          leaderDots(place, pxPerM).every(room.isOffWriting),
+      ) ??
+      onRings(label, CROWDED_RINGS_PX, pxPerM, place =>
+        discsAt(place).every(isLegible),
+      ) ??
+      wingsOf(label)[0]
+    );
+  };
+  return wanted.map((label, index) => ({
+    obstacleId: label.obstacle.id,
+    text: label.spot.text,
+    ...(atWings[index] ?? take(furtherOff(label), label)),
+  }));
+};
+
+// The plan, the selected obstacle and every touch ask for the same answer.
+const lastPlaced = new WeakMap();
+
+/**
+ * Every label's place in the arena, as {obstacleId, text, x, y}: beside a wing, or else on
+ * the nearest free ground with a leader line to the point `leaderTo`.
+ */
+export const placeLabels = (course, {pxPerM, turnDeg = 0}) => {
+  const key = [course.arenaWidthM, course.arenaLengthM, pxPerM, turnDeg].join();
+  if (lastPlaced.get(course.obstacles)?.key !== key) {
+    const labels = findPlaces(course, {pxPerM, turnDeg});
+    lastPlaced.set(course.obstacles, {key, labels});
+  }
+  return lastPlaced.get(course.obstacles).labels;
+};
+
+/** The selected obstacle's labels in its own frame. They lie over the plan, so they need no leader. */
+export const heldLabelSpots = (obstacle, course, view) => {
+  const placed = placeLabels(course, view).filter(
+    ({obstacleId}) => obstacleId === obstacle.id,
+  );
+  return wingSpots(obstacle, view.pxPerM).map((spot, index) =>
+    placed[index] && !placed[index].leaderTo
+      ? {...spot, ...localPoint(placed[index], obstacle)}
+      : spot,
+  );
 };

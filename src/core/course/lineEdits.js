@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 import {LIMITS} from '../../constants/limits';
 import {colours} from '../../constants/theme';
+import {removeEntry, replaceEntry} from '../lists';
 import {clampLine, clampPoint, roundPoint} from './bounds';
 import {withoutRepeats} from './curve';
 import {distance} from './geometry';
@@ -66,14 +67,14 @@ export const putLine = (course, line) => {
   return {
     ...course,
     lines: course.lines.some(each => each.id === line.id)
-      ? course.lines.map(each => (each.id === line.id ? measured : each))
+      ? replaceEntry(course.lines, measured)
       : [...course.lines, measured],
   };
 };
 
 export const removeLine = (course, id) => ({
   ...course,
-  lines: course.lines.filter(line => line.id !== id),
+  lines: removeEntry(course.lines, id),
 });
 
 export const totalLengthM = course =>

@@ -1,8 +1,9 @@
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
+import {removeEntry} from '../lists';
 import {clampObstacle} from './bounds';
 import {footprintOf, kindOf} from './catalogue';
-import {boundsOf, distance, wrapDeg} from './geometry';
+import {boundsOf, distance, compassDeg} from './geometry';
 import {closeNumberGap, nextLabel} from './numbering';
 
 const SNAP_DEG = 15;
@@ -14,7 +15,7 @@ const SEARCH_RINGS = 12;
 /** Near a multiple of 15° the angle settles on it; between them it is free. */
 export const snapRotationDeg = deg => {
   const nearest = Math.round(deg / SNAP_DEG) * SNAP_DEG;
-  return wrapDeg(Math.abs(deg - nearest) <= SNAP_REACH_DEG ? nearest : deg);
+  return compassDeg(Math.abs(deg - nearest) <= SNAP_REACH_DEG ? nearest : deg);
 };
 
 /** A finger places an obstacle to the nearest 10 cm. */
@@ -99,8 +100,5 @@ export const changeObstacle = (course, id, changes) => ({
 
 export const removeObstacle = (course, removed) => ({
   ...course,
-  obstacles: closeNumberGap(
-    course.obstacles.filter(obstacle => obstacle.id !== removed.id),
-    removed,
-  ),
+  obstacles: closeNumberGap(removeEntry(course.obstacles, removed.id), removed),
 });

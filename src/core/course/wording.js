@@ -1,13 +1,21 @@
+import uniq from 'lodash/uniq';
 import {kindOf} from './catalogue';
 
 // `t` is i18next's. A dot parts facts that each stand alone, in any language.
 const listed = facts => facts.filter(Boolean).join(' · ');
 
-export const strideText = ({strides}, t) =>
-  strides ? t('course.strideCount', {count: strides}) : '';
+// German and Swedish have a word for each gait's stride, and none for all.
+const strideText = ({gait, strides}, t) =>
+  strides ? t(`course.strideCounts.${gait}`, {count: strides}) : '';
 
-export const lineCaption = (line, t) =>
-  listed([t('common.metres', {value: line.lengthM}), strideText(line, t)]);
+/** What a line may say on the plan, from the fullest to the shortest. */
+export const lineCaptions = (line, t) => {
+  const facts = [
+    t('common.metres', {value: line.lengthM}),
+    strideText(line, t),
+  ];
+  return uniq([listed(facts), ...facts.reverse()]).filter(Boolean);
+};
 
 export const lineFacts = (line, t) =>
   listed([t(`gaits.${line.gait}`), strideText(line, t)]);

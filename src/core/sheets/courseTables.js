@@ -5,6 +5,7 @@ import {
   inJumpingOrder,
   kindMeasure,
   kindOf,
+  lineFacts,
   linePaint,
   totalLengthM,
 } from '../course';
@@ -64,12 +65,11 @@ export const lineTable = (course, widthPt, t) => {
   const rows = course.lines.map(line => ({
     cells: [
       [lineSample(linePaint(line))],
-      t(`gaits.${line.gait}`),
-      line.strides ?? NONE,
+      lineFacts(line, t),
       metres(line.lengthM),
     ],
   }));
-  const total = ['', t('sheet.total'), '', metres(totalLengthM(course))];
+  const total = ['', t('sheet.total'), metres(totalLengthM(course))];
   return section(
     t('sheet.ridingLines'),
     widthPt,
@@ -78,7 +78,6 @@ export const lineTable = (course, widthPt, t) => {
       columns: [
         {title: t('sheet.line')},
         {title: t('course.gait'), share: 1},
-        {title: t('sheet.strides'), align: 'end'},
         {title: t('course.length'), style: paperType.strong, align: 'end'},
       ],
       rows: rows.length > 1 ? [...rows, totalRow(total)] : rows,

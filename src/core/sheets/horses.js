@@ -1,15 +1,22 @@
+import clamp from 'lodash/clamp';
+import mapValues from 'lodash/mapValues';
 import maxBy from 'lodash/maxBy';
 import omitBy from 'lodash/omitBy';
 import times from 'lodash/times';
 import {paperColours} from '../../constants/paperTheme';
 import {palettes} from '../../constants/stageTheme';
+import {boundsOf} from '../course/geometry';
 import {MM_PER_M, horseShape} from '../drawing';
-import {lateralAt, poseAt} from '../dressage';
-import {distance} from '../dressage/geometry';
+import {arenaSize, lateralAt, poseAt} from '../dressage';
+import {advance, distance} from '../dressage/geometry';
 
 const SAMPLES = 41;
 // Below this share of its full angle, the horse is still taking its position.
 const IN_POSITION = 0.9;
+// With HALF_WIDTH_M round them, these points hold the whole horse.
+const HEAD_AHEAD_M = 0.95;
+const TAIL_BEHIND_M = 0.55;
+const HALF_WIDTH_M = 0.36;
 
 /**
  * Poses along a lateral step, at least `apartM` from each other. Paper cannot show a horse
@@ -32,6 +39,33 @@ export const posesInPosition = (ride, planned, apartM) => {
     }
   }
   return poses;
+};
+
+/** The pose, moved in just far enough that the enlarged horse stands within the boards of `layout`. */
+export const withinBoards = (pose, {arena, enlarge, standBackM}) => {
+  const {hips, shoulders} = pose;
+  const {widthM, lengthM} = arenaSize(arena);
+  const {minX, maxX, minY, maxY} = boundsOf([
+    advance(shoulders, shoulders.headingDeg, HEAD_AHEAD_M),
+    shoulders,
+    hips,
+    advance(hips, hips.headingDeg, -TAIL_BEHIND_M),
+  ]);
+  const shiftM = (at, low, high, sizeM) =>
+    clamp(
+      at,
+      (at - low + HALF_WIDTH_M) * enlarge - standBackM,
+      sizeM + standBackM - (high - at + HALF_WIDTH_M) * enlarge,
+    ) - at;
+  const acrossM = shiftM(pose.x, minX, maxX, widthM);
+  const alongM = shiftM(pose.y, minY, maxY, lengthM);
+  const moved = part => ({...part, x: part.x + acrossM, y: part.y + alongM});
+  return {
+    ...moved(pose),
+    hips: moved(hips),
+    shoulders: moved(shoulders),
+    hooves: mapValues(pose.hooves, moved),
+  };
 };
 
 const fillsOnly = ({shapes, ...shape}) => ({

@@ -2,7 +2,7 @@ import {paperColours} from '../../constants/paperTheme';
 import {palettes} from '../../constants/stageTheme';
 import {arrowHeadPath, dotPath} from '../course/drawing/marks';
 import {groundShapes, letterShapes, lineShape, project} from '../drawing';
-import {outlinedHorse, posesInPosition} from './horses';
+import {outlinedHorse, posesInPosition, withinBoards} from './horses';
 import {isOnTheSpot} from './panels';
 import {stepNumberShapes} from './stepNumbers';
 
@@ -38,9 +38,11 @@ const endMark = (step, next, projection) => {
 export const panelShapes = (ride, panel, layout) => {
   const {projection, enlarge} = layout;
   const steps = panel.filter(({line}) => line.length);
-  const horses = steps.flatMap(({planned}) =>
-    posesInPosition(ride, planned, HORSE_LENGTH_M * enlarge * 1.05),
-  );
+  const horses = steps
+    .flatMap(({planned}) =>
+      posesInPosition(ride, planned, HORSE_LENGTH_M * enlarge * 1.05),
+    )
+    .map(pose => withinBoards(pose, layout));
   return [
     ...groundShapes(layout, palette, {boardsPx: 0.8}),
     ...steps

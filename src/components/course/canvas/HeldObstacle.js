@@ -5,7 +5,7 @@ import {
   heldObstacleDrawing,
 } from '../../../core/course/drawing/held';
 import {handleSpot} from '../../../core/course/grips';
-import {labelSpots} from '../../../core/course/labels';
+import {heldLabelSpots} from '../../../core/course/labels';
 import {Pinned} from './Pinned';
 
 const MIDDLE = {x: 0, y: 0};
@@ -38,7 +38,7 @@ export const HeldObstacle = memo(
           pxPerM={pxPerM}
           drawing={heldObstacleDrawing(obstacle.libraryKey, handleY, pxPerM)}
         />
-        {labelSpots(obstacle, course, pxPerM).map((spot, index) => (
+        {heldLabelSpots(obstacle, course, camera).map((spot, index) => (
           <Pinned
             key={index}
             upright

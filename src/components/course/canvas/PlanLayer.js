@@ -2,25 +2,28 @@ import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours} from '../../../constants/theme';
-import {kindOf, lineCaption} from '../../../core/course';
+import {kindOf} from '../../../core/course';
 import {
   isInView,
   projectionOf,
   sightOf,
   widened,
 } from '../../../core/course/camera';
+import {placeCaptions} from '../../../core/course/captions';
 import {groundShapes} from '../../../core/course/drawing/ground';
-import {lineShapes} from '../../../core/course/drawing/lines';
+import {captionShapes, lineShapes} from '../../../core/course/drawing/lines';
 import {
   obstacleLabelShapes,
   obstacleShapes,
 } from '../../../core/course/drawing/obstacles';
+import {placeLabels} from '../../../core/course/labels';
 import {Shapes} from '../../arena/Shapes';
 import {Picture} from './Picture';
 
 // Drawn beyond the window, so that a short pan stays sharp.
 const BLEED_PX = 80;
-const LABEL_REACH_PX = 50;
+// How far an arrow or a number's leader can reach into view from outside it.
+const MARK_REACH_PX = 120;
 
 /** All that stands still, drawn sharp. `heldId` is left out, as it has a layer of its own. */
 export const PlanLayer = memo(({course, camera, zoomedIn, heldId}) => {
@@ -44,21 +47,28 @@ export const PlanLayer = memo(({course, camera, zoomedIn, heldId}) => {
   const projection = projectionOf(frame);
   const obstacles = course.obstacles.filter(obstacle => {
     const {widthM, depthM} = kindOf(obstacle);
-    const reachPx = ((widthM + depthM) / 2) * frame.pxPerM + LABEL_REACH_PX;
+    const reachPx = ((widthM + depthM) / 2) * frame.pxPerM + MARK_REACH_PX;
     return obstacle.id !== heldId && isInView(frame, obstacle, reachPx);
   });
   const lines = course.lines
     .filter(line => line.id !== heldId)
-    .flatMap(line =>
-      lineShapes(line, course, projection, lineCaption(line, t)),
-    );
+    .flatMap(line => lineShapes(line, course, projection));
+  const captions = useMemo(
+    () => placeCaptions(course, projectionOf(frame), t),
+    [course, frame, t],
+  ).filter(({line}) => line.id !== heldId);
+  const labels = placeLabels(course, projection).filter(
+    label =>
+      label.obstacleId !== heldId && isInView(frame, label, MARK_REACH_PX),
+  );
 
   return (
     <Picture camera={frame} style={styles.opaque}>
       <Shapes shapes={ground} />
       <Shapes shapes={lines} />
+      <Shapes shapes={captionShapes(captions, projection)} />
       <Shapes shapes={obstacleShapes(obstacles, projection)} />
-      <Shapes shapes={obstacleLabelShapes(obstacles, course, projection)} />
+      <Shapes shapes={obstacleLabelShapes(labels, projection)} />
     </Picture>
   );
 });

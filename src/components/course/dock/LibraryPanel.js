@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {OBSTACLES} from '../../../core/course';
+import {useBackToClose} from '../../../hooks/useBackToClose';
 import {useLatest} from '../../../hooks/useLatest';
 import {IconButton} from '../../IconButton';
 import {CategoryStrip} from './CategoryStrip';
@@ -12,6 +13,7 @@ import {Strip} from './Strip';
 export const LibraryPanel = ({tools, placing, category, onCategory}) => {
   const {t} = useTranslation();
   const latestPlacing = useLatest(placing);
+  useBackToClose(tools.closeLibrary);
   return (
     <>
       <View style={styles.top}>

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {obstacleFacts} from '../../../core/course';
-import {wrapDeg} from '../../../core/course/geometry';
+import {compassDeg} from '../../../core/course/geometry';
 import {ObstacleSheet} from '../sheets/ObstacleSheet';
 import {PanelHeader} from './PanelHeader';
 import {ToolRow} from './ToolRow';
@@ -16,7 +16,7 @@ export const ObstaclePanel = ({course, tools}) => {
   const {obstacle} = tools;
   const reverse = () =>
     tools.changeObstacle(obstacle.id, {
-      rotationDeg: wrapDeg(obstacle.rotationDeg + 180),
+      rotationDeg: compassDeg(obstacle.rotationDeg + 180),
     });
 
   return (

@@ -2,12 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
+import {useBackToClose} from '../../../hooks/useBackToClose';
 import {AppText} from '../../AppText';
 import {IconButton} from '../../IconButton';
 
 /** A heavy title over a grey line, and at the right `children` or a close button. */
 export const PanelHeader = ({title, facts, onClose, children}) => {
   const {t} = useTranslation();
+  useBackToClose(onClose);
   return (
     <View style={styles.header}>
       <View style={styles.words}>

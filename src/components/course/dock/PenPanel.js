@@ -11,6 +11,7 @@ export const PenPanel = ({tools: {pen, savePen, finishLine}}) => {
   return (
     <>
       <PanelHeader
+        onClose={finishLine}
         title={
           isLine
             ? t('common.metres', {value: pen.lengthM})

@@ -42,7 +42,7 @@ export const LineSheet = ({line, onChange, onClose}) => {
       <NumberField
         whole
         optional
-        label={t('course.strides')}
+        label={t(`course.strideFields.${line.gait}`)}
         range={LIMITS.strides}
         value={line.strides}
         onChange={strides => onChange({...line, strides})}

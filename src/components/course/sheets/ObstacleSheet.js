@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {LIMITS} from '../../../constants/limits';
 import {kindOf} from '../../../core/course';
 import {clampObstacle} from '../../../core/course/bounds';
-import {wrapDeg} from '../../../core/course/geometry';
+import {compassDeg} from '../../../core/course/geometry';
 import {showToast} from '../../../stores/toastStore';
 import {AppText} from '../../AppText';
 import {NumberField} from '../../NumberField';
@@ -68,7 +68,7 @@ export const ObstacleSheet = ({course, obstacle, onChange, onClose}) => {
           label={t('course.angle')}
           unit="°"
           range={ANGLES}
-          {...field('rotationDeg', wrapDeg)}
+          {...field('rotationDeg', compassDeg)}
         />
       </FieldRow>
       <AppText variant="caption" tone="muted">

@@ -2,7 +2,6 @@ import range from 'lodash/range';
 import {OBSTACLES, OBSTACLE_CATEGORIES, kindOf} from '../catalogue';
 import {courseDiagram, obstacleIcon} from '../drawing/diagram';
 import {distance} from '../geometry';
-import {placeLabels} from '../labels';
 import {effortLabels, inJumpingOrder} from '../numbering';
 import {
   addObstacle,
@@ -103,15 +102,3 @@ test.each([
     expect(Math.sign(parseFloat(redFlag.d.slice(1)) - 200)).toBe(side);
   },
 );
-
-test('a label stands by the right wing unless a wall or a neighbour is there', () => {
-  const obstacles = [
-    obstacleOf({x: 7, y: 10}),
-    obstacleOf({x: 12, y: 10}),
-    obstacleOf({x: 17.5, y: 30}),
-  ];
-  const sides = placeLabels(obstacles, courseOf(), 12).map((label, index) =>
-    Math.sign(label.x - obstacles[index].x),
-  );
-  expect(sides).toEqual([-1, 1, -1]);
-});

@@ -1,15 +1,16 @@
 import {createProjection} from '../../drawing/projection';
 import {fitCamera, middleOf} from '../camera';
-import {lineCaption} from '../wording';
+import {placeCaptions} from '../captions';
+import {placeLabels} from '../labels';
 import {groundShapes} from './ground';
-import {lineShapes} from './lines';
+import {captionShapes, lineShapes} from './lines';
 import {obstacleLabelShapes, obstacleShapes} from './obstacles';
 
 const ICON_PX_PER_M = 18;
 
 /**
  * The whole course, fitted into a box. `seenFrom: 'side'` lays it down with A on
- * the left. Given i18next's `t`, each line carries its length and strides.
+ * the left. `t` is i18next's, for the lines' captions.
  */
 export const courseDiagram = ({
   course,
@@ -32,11 +33,10 @@ export const courseDiagram = ({
   });
   return [
     ...groundShapes(course, projection),
-    ...course.lines.flatMap(line =>
-      lineShapes(line, course, projection, t && lineCaption(line, t)),
-    ),
+    ...course.lines.flatMap(line => lineShapes(line, course, projection)),
+    ...captionShapes(placeCaptions(course, projection, t), projection),
     ...obstacleShapes(course.obstacles, projection),
-    ...obstacleLabelShapes(course.obstacles, course, projection),
+    ...obstacleLabelShapes(placeLabels(course, projection), projection),
   ];
 };
 

@@ -3,7 +3,7 @@ import {planColours as plan} from '../../../constants/courseTheme';
 import {linePath} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
 import {placePoint, rectangle} from '../geometry';
-import {arrowHeadPath, centredText} from './marks';
+import {arrowHeadPath, centredText, stroked} from './marks';
 
 const ENTRY_WIDTH_M = 3;
 const LETTER_PX = 12;
@@ -40,9 +40,7 @@ const entryShapes = (course, projection) => {
   const stroke = (points, colour, strokeWidth) => ({
     type: 'path',
     d: linePath(projection, points),
-    fill: 'none',
-    stroke: colour,
-    strokeWidth,
+    ...stroked(colour, strokeWidth),
   });
   const tail = place(0, -18 * pixelM);
   const posts = [-halfM, halfM].flatMap(x => [
@@ -125,19 +123,20 @@ export const groundShapes = (course, projection, sight = EVERYWHERE) => {
   const {arenaWidthM: widthM, arenaLengthM: lengthM} = course;
   const corners = rectangle(widthM, lengthM, widthM / 2, lengthM / 2);
   const outline = `${linePath(projection, corners)}Z`;
-  const stroked = (d, stroke, strokeWidth) => ({
-    type: 'path',
-    d,
-    fill: 'none',
-    stroke,
-    strokeWidth,
-  });
   const finePx = Math.min(1, projection.pxPerM / 8);
   return [
     {type: 'path', d: outline, fill: plan.floor},
-    stroked(gridPath(course, 1, projection), plan.gridFine, finePx),
-    stroked(gridPath(course, 5, projection), plan.gridBold, finePx),
-    stroked(outline, plan.ink, 2),
+    {
+      type: 'path',
+      d: gridPath(course, 1, projection),
+      ...stroked(plan.gridFine, finePx),
+    },
+    {
+      type: 'path',
+      d: gridPath(course, 5, projection),
+      ...stroked(plan.gridBold, finePx),
+    },
+    {type: 'path', d: outline, ...stroked(plan.ink, 2)},
     ...entryShapes(course, projection),
     ...endLetters(course, projection),
     ...metreMarks(course, projection, sight),

@@ -1,18 +1,16 @@
-import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
-import sortedIndexBy from 'lodash/sortedIndexBy';
 import {planColours as plan} from '../../../constants/courseTheme';
 import {linePath, tenths} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
+import {CAPTION_PX} from '../captions';
 import {kindOf} from '../catalogue';
-import {curveThrough, sampleCurve} from '../curve';
+import {curveThrough, pointAlong, sampleCurve} from '../curve';
 import {distance} from '../geometry';
 import {arrowHeadPath, centredText, dotPath, pillPath} from './marks';
 
 const ARROW_EVERY_PX = 150;
 const MOST_ARROWS = 60;
 const ARROW_PX = 10;
-const CAPTION_PX = 10;
 
 // The pattern tells the gait where the colour cannot: on a black and white print.
 const GAIT_DASHES = {walk: '0.1 5', trot: '7 6'};
@@ -35,23 +33,12 @@ const curvePath = (curve, projection) => {
   return `M${pair(curve[0][0])}${segments.join('')}`;
 };
 
-const pointAlong = (samples, atM) => {
-  const index = Math.min(
-    samples.length - 1,
-    Math.max(1, sortedIndexBy(samples, {atM}, 'atM')),
-  );
-  const [a, b] = [samples[index - 1], samples[index]];
-  const share = (atM - a.atM) / (b.atM - a.atM || 1);
-  return {x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share};
-};
-
-// Arrows and captions keep off the fences, which have marks of their own.
-const roomM = (point, obstacles) =>
-  obstacles.reduce((least, obstacle) => {
+// Arrows keep off the fences, which have their own.
+const isOffFences = (point, obstacles) =>
+  obstacles.every(obstacle => {
     const {widthM, depthM} = kindOf(obstacle);
-    const reachM = Math.max(widthM, depthM) / 2;
-    return Math.min(least, distance(point, obstacle) - reachM);
-  }, 6);
+    return distance(point, obstacle) > Math.max(widthM, depthM) / 2 + 0.5;
+  });
 
 const arrowsPath = (samples, obstacles, projection) => {
   const lengthM = samples.at(-1).atM;
@@ -63,43 +50,30 @@ const arrowsPath = (samples, obstacles, projection) => {
   const arrowM = ARROW_PX / projection.pxPerM;
   return range(1, gaps)
     .map(index => (lengthM * index) / gaps)
-    .filter(atM => roomM(pointAlong(samples, atM), obstacles) > 0.5)
+    .filter(atM => isOffFences(pointAlong(samples, atM), obstacles))
     .concat(lengthM + arrowM * 0.3)
     .map(atM => arrowHeadPath(pixelAt(atM - arrowM), pixelAt(atM), ARROW_PX))
     .join('');
 };
 
-const captionShapes = (text, line, samples, course, projection) => {
-  const widthPx = CAPTION_PX * (0.58 * text.length + 1);
-  const wallRoomM = ({x}) =>
-    Math.min(x, course.arenaWidthM - x) - widthPx / 2 / projection.pxPerM;
-  const spot = maxBy(
-    [0.5, 0.42, 0.58, 0.34, 0.66, 0.26, 0.74, 0.18, 0.82].map(share =>
-      pointAlong(samples, samples.at(-1).atM * share),
-    ),
-    point =>
-      Math.min(3, roomM(point, course.obstacles)) +
-      Math.min(0, wallRoomM(point)),
-  );
-  const centre = project(projection, spot);
-  // On a short line the caption would hide the line itself.
-  if (samples.at(-1).atM * projection.pxPerM < widthPx * 1.6) {
-    return [];
-  }
-  return [
-    {
-      type: 'path',
-      d: pillPath(centre, widthPx, CAPTION_PX * 1.7),
-      fill: plan.paper,
-      stroke: line.colour,
-      strokeWidth: 1,
-    },
-    centredText(text, centre, CAPTION_PX, plan.ink),
-  ];
-};
+/** `captions` are from `placeCaptions`. */
+export const captionShapes = (captions, projection) =>
+  captions.flatMap(caption => {
+    const centre = project(projection, caption);
+    return [
+      {
+        type: 'path',
+        d: pillPath(centre, caption.widthPx, caption.heightPx),
+        fill: plan.paper,
+        stroke: caption.line.colour,
+        strokeWidth: 1,
+      },
+      centredText(caption.text, centre, CAPTION_PX, plan.ink),
+    ];
+  });
 
-/** A riding line: a dot where it starts, arrows along it, and `caption` where there is room. */
-export const lineShapes = (line, course, projection, caption) => {
+/** A riding line: a dot where it starts, and arrows along it. */
+export const lineShapes = (line, course, projection) => {
   const curve = curveThrough(line.points, course);
   const start = dotPath(project(projection, line.points[0]), 3.5);
   if (!curve.length) {
@@ -113,9 +87,6 @@ export const lineShapes = (line, course, projection, caption) => {
       d: start + arrowsPath(samples, course.obstacles, projection),
       fill: line.colour,
     },
-    ...(caption
-      ? captionShapes(caption, line, samples, course, projection)
-      : []),
   ];
 };
 

@@ -12,6 +12,12 @@ export const pillPath = ({x, y}, widthPx, heightPx) => {
   return `M${tenths(x - straight / 2)} ${tenths(y - radius)}h${straight}${arc} ${2 * radius}h${-straight}${arc} ${-2 * radius}Z`;
 };
 
+export const stroked = (stroke, strokeWidth) => ({
+  fill: 'none',
+  stroke,
+  strokeWidth,
+});
+
 export const dotPath = (centre, radiusPx) =>
   pillPath(centre, 2 * radiusPx, 2 * radiusPx);
 

@@ -4,16 +4,8 @@ import {linePath, tenths} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
 import {kindOf} from '../catalogue';
 import {placePoint} from '../geometry';
-import {placeLabels} from '../labels';
+import {dotPath, labelShapes, stroked} from './marks';
 import {PART_DRAWINGS} from './parts';
-import {dotPath, labelShapes} from './marks';
-
-const stroked = (stroke, strokeWidth, more) => ({
-  fill: 'none',
-  stroke,
-  strokeWidth,
-  ...more,
-});
 
 // From the ground up. Poles are drawn thicker than life from afar, or they would vanish.
 const inksAt = pxPerM => {
@@ -29,9 +21,10 @@ const inksAt = pxPerM => {
     hollow: edged(plan.paper),
     joint: stroked(plan.paper, finePx),
     detail: stroked(plan.ink, finePx),
-    start: stroked(plan.start, polePx * 0.8, {
+    start: {
+      ...stroked(plan.start, polePx * 0.8),
       strokeDasharray: `${tenths(polePx * 1.5)} ${tenths(polePx * 0.8)}`,
-    }),
+    },
     slimPole: stroked(plan.ink, polePx * 0.6),
     poleEdge: stroked(plan.ink, polePx),
     stripe: stroked(plan.paper, polePx * 0.5),
@@ -117,11 +110,23 @@ export const obstacleShapes = (
     .map(([ink, paint]) => ({type: 'path', d: paths[ink], ...paint}));
 };
 
-export const obstacleLabelShapes = (obstacles, arena, projection) =>
-  labelShapes(
-    placeLabels(obstacles, arena, projection.pxPerM).map(label => ({
-      text: label.text,
-      ...project(projection, label),
-    })),
+const leaderShapes = (labels, projection) => {
+  const d = labels
+    .filter(({leaderTo}) => leaderTo)
+    .map(
+      label =>
+        linePath(projection, [label, label.leaderTo]) +
+        dotPath(project(projection, label.leaderTo), 1.4),
+    )
+    .join('');
+  return d ? [{type: 'path', d, ...stroked(plan.ink, 1), fill: plan.ink}] : [];
+};
+
+/** `labels` are from `placeLabels`. */
+export const obstacleLabelShapes = (labels, projection) => [
+  ...leaderShapes(labels, projection),
+  ...labelShapes(
+    labels.map(label => ({text: label.text, ...project(projection, label)})),
     projection.pxPerM,
-  );
+  ),
+];

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {moveEntry, removeEntry} from '../../core/lists';
-import {withExercise} from '../../core/plans';
-import {useDocumentActions} from '../../hooks/useDocument';
+import {moveEntry, removeEntry} from '../core/lists';
+import {withExercise} from '../core/plans';
+import {useDocumentActions} from './useDocument';
 
 /** The changes that can be made to the open plan's exercises. */
 export const useExerciseEdits = () => {
