@@ -131,6 +131,14 @@ describe('a halt at the boards', () => {
   });
 });
 
+describe('a rein-back after a few steps of walk', () => {
+  it('goes backwards from its first moment', () => {
+    const ride = planRide(routineOf(['medium-walk A-D D', 'rein-back D']));
+    const alongM = filmStep(ride, 1).map(pose => pose.y);
+    expect(Math.max(...alongM)).toBeCloseTo(alongM[0]);
+  });
+});
+
 describe('a working pirouette at the wall', () => {
   const rideTo = side =>
     planRide(

@@ -10,10 +10,11 @@ import {planTravel} from './travel';
 
 // The end of braking and the start of moving off belong to the stop.
 const HALT_EDGE_SEC = 0.5;
-// Other work on the spot needs its time, and lends it only to a very short line.
+// Other work on the spot needs its time, and lends it only to a short, fast line.
 const BUSY_EDGE_SEC = 0.4;
-const TURN_EDGE_SEC = 0.1;
+const TURN_EDGE_SEC = 0.15;
 const SHORT_LINE_SEC = 2;
+const FAST_LINE_MPS = 3;
 
 /** Splits a list before each item for which `startsGroup` holds. */
 export function splitBefore(items, startsGroup) {
@@ -31,9 +32,12 @@ function edgeSec({route: {spot, setting}, startSec, endSec}, neighbour) {
   if (!spot || neighbour.route.spot) {
     return 0;
   }
-  const isShort = neighbour.endSec - neighbour.startSec <= SHORT_LINE_SEC;
+  const lineSec = neighbour.endSec - neighbour.startSec;
+  const isHurried =
+    lineSec <= SHORT_LINE_SEC &&
+    neighbour.route.setting.lengthM / lineSec > FAST_LINE_MPS;
   const spareSec = spot.turnDeg ? TURN_EDGE_SEC : BUSY_EDGE_SEC;
-  const busySec = isShort ? spareSec : 0;
+  const busySec = isHurried ? spareSec : 0;
   const wantedSec = setting.gait === 'halt' ? HALT_EDGE_SEC : busySec;
   return Math.min(wantedSec, (endSec - startSec) / 4);
 }
