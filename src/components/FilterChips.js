@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../constants/theme';
@@ -8,7 +8,7 @@ import {ChipGroup} from './ChipGroup';
 import {Sheet} from './Sheet';
 
 /** `filters` are `{key, label, options}`; `values` holds the chosen value by key. */
-export const FilterChips = ({filters, values, onChange}) => {
+export const FilterChips = memo(({filters, values, onChange}) => {
   const {t} = useTranslation();
   const [openKey, setOpenKey] = useState(null);
   const open = filters.find(({key}) => key === openKey);
@@ -56,7 +56,7 @@ export const FilterChips = ({filters, values, onChange}) => {
       )}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0},

@@ -13,10 +13,12 @@ import {
 } from '../components/library';
 import {useOpenEditor} from '../hooks/useOpenEditor';
 import {
+  completeLibrary,
   loadLibrary,
-  loadSearchTexts,
   useLibraryStore,
 } from '../stores/libraryStore';
+
+const DRAW_MS = 50;
 
 export const LibraryScreen = () => {
   const {t} = useTranslation();
@@ -25,16 +27,14 @@ export const LibraryScreen = () => {
   const isEmpty = useDeferredValue(
     useLibraryStore(state => state.rows.length === 0),
   );
-  const needsTexts = useLibraryStore(
-    state => state.status === 'ready' && !state.textsLoaded,
-  );
 
-  // Search text is most of the index, so it waits for the first screen.
+  // The rest of the index waits until the first screen is drawn.
   useEffect(() => {
-    if (needsTexts) {
-      loadSearchTexts();
+    if (status === 'recent' || status === 'listed') {
+      const timer = setTimeout(completeLibrary, DRAW_MS);
+      return () => clearTimeout(timer);
     }
-  }, [needsTexts]);
+  }, [status]);
 
   if (status === 'failed') {
     return (

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 import {temporal} from 'zundo';
 import {createStore} from 'zustand';
 import {LIMITS} from '../constants/limits';
@@ -7,6 +7,7 @@ import {firstFreeTitle, newItem, parseItem} from '../core/library';
 import i18n from '../i18n';
 import {describeRefusal} from '../i18n/describeRefusal';
 import {
+  allRows,
   loadItem,
   mendStaleRow,
   showInLibrary,
@@ -19,10 +20,8 @@ import {showToast} from './toastStore';
 // Several can be open: a plan stays under the course that it links to.
 const openDocuments = new Set();
 
-const untitledName = kind =>
-  firstFreeTitle(useLibraryStore.getState().rows, number =>
-    i18n.t(`document.untitled.${kind}`, {number}),
-  );
+const untitledName = (kind, rows) =>
+  firstFreeTitle(rows, number => i18n.t(`document.untitled.${kind}`, {number}));
 
 const createDocument = (initial, untitled) => {
   const state = createStore(
@@ -126,20 +125,23 @@ const createDocument = (initial, untitled) => {
 
 /** An id that is not in the library opens as a new item, saved on its first edit. */
 export const openDocument = async (kind, id) => {
-  const findUntitled = memoize(() => untitledName(kind));
   const saved = await loadItem(id);
   if (saved) {
     mendStaleRow(saved);
-    return createDocument(saved, findUntitled);
+    return createDocument(
+      saved,
+      once(() => untitledName(kind, useLibraryStore.getState().rows)),
+    );
   }
+  const title = untitledName(kind, await allRows());
   const blank = newItem({
     kind,
     id,
-    title: findUntitled(),
+    title,
     now: new Date().toISOString(),
     settings: useSettingsStore.getState(),
   });
-  return createDocument({...blank, title: ''}, findUntitled);
+  return createDocument({...blank, title: ''}, () => title);
 };
 
 export const followOtherTab = (id, item) =>

@@ -9,7 +9,7 @@ import {
 } from '../core/library';
 import {tellOtherTabs} from '../services/otherTabs';
 import {store} from '../services/storage';
-import {loadItems, showInLibrary, useLibraryStore} from './libraryStore';
+import {allRows, loadItems, showInLibrary} from './libraryStore';
 
 const ITEMS_PER_TURN = 200;
 const CHECKING_SHARE = 0.3;
@@ -31,9 +31,7 @@ export const importItems = async (file, onProgress) => {
   checkFileSize(file.bytes);
   const entries = readDesignFile(await file.readText());
 
-  const saved = new Map(
-    useLibraryStore.getState().rows.map(({id}) => [id, null]),
-  );
+  const saved = new Map((await allRows()).map(({id}) => [id, null]));
   const items = [];
   const check = async (some, done) => {
     const checked = some.map((entry, index) => parseEntry(entry, done + index));

@@ -24,6 +24,7 @@ import {
 import {loadSettings} from './settingsStore';
 
 /**
+ * `status` goes from "loading" by "recent" and "listed" to "searchable", or to "failed".
  * `rows` are newest first. `texts` is changed in place, since copying it would
  * make a save dearer in a large library: a change always comes with new `rows`.
  */
@@ -31,7 +32,6 @@ export const useLibraryStore = create(() => ({
   status: 'loading',
   rows: [],
   texts: new Map(),
-  textsLoaded: false,
 }));
 
 const {getState, setState} = useLibraryStore;
@@ -47,27 +47,41 @@ const hideFromLibrary = id => {
   setState({rows: getState().rows.filter(row => row.id !== id)});
 };
 
-export const loadLibrary = async () => {
-  try {
-    const rows = mergeRows([], await store.list());
-    setState({status: 'ready', rows, texts: new Map(), textsLoaded: false});
-    showInLibrary(unsavedItems().filter(({id}) => id !== SETTINGS_ID));
-  } catch {
-    setState({status: 'failed'});
-  }
+const showRows = (rows, status) => {
+  setState({status, rows: mergeRows([], rows)});
+  showInLibrary(unsavedItems().filter(({id}) => id !== SETTINGS_ID));
 };
 
-export const loadSearchTexts = async () => {
-  try {
-    const stored = await store.list({searchText: true});
-    setState(({texts}) => ({
-      texts: new Map([...stored, ...texts]),
-      textsLoaded: true,
-    }));
-  } catch {
-    setState({status: 'failed'});
+const orFail = load => () => load().catch(() => setState({status: 'failed'}));
+
+const loadAllRows = async () => showRows(await store.list(), 'listed');
+
+/** Reads just enough for a first screen; `completeLibrary` reads the rest. */
+export const loadLibrary = orFail(async () => {
+  const recent = await store.list('recent');
+  setState({texts: new Map()});
+  await (recent.length ? showRows(recent, 'recent') : loadAllRows());
+});
+
+/** Moves the status on by one stage. */
+export const completeLibrary = orFail(async () => {
+  if (getState().status === 'recent') {
+    await loadAllRows();
+    return;
   }
-};
+  const stored = await store.list('searchText');
+  setState(({texts, status}) =>
+    status === 'listed'
+      ? {texts: new Map([...stored, ...texts]), status: 'searchable'}
+      : {},
+  );
+});
+
+/** Every row, also in the moment after start-up when only the recent ones are in memory. */
+export const allRows = async () =>
+  getState().status === 'recent'
+    ? [...getState().rows, ...(await store.list())]
+    : getState().rows;
 
 const unsavedVersion = id => unsavedItem(id) && parseItem(unsavedItem(id));
 
@@ -85,7 +99,10 @@ export const mendStaleRow = item => {
   const row = getState().rows.find(({id}) => id === item.id);
   const summary = rowOf(item);
   // Deleting an item changes the links of plans in storage only.
-  if (!isEqual({...row, linkedIds: null}, {...summary, linkedIds: null})) {
+  if (
+    row &&
+    !isEqual({...row, linkedIds: null}, {...summary, linkedIds: null})
+  ) {
     addItem(item);
   }
 };
@@ -121,6 +138,7 @@ const discarding = async (ids, erase) => {
     await erase();
   } catch (error) {
     setAside.forEach(queueSave);
+    await loadLibrary();
     throw error;
   }
 };
@@ -134,6 +152,8 @@ export const dropDeleted = id => {
 };
 
 export const deleteItem = async id => {
+  // Hidden at once: finding the plans that link to it takes a moment in a large library.
+  hideFromLibrary(id);
   await discarding([id], () => store.remove(id));
   dropDeleted(id);
   tellOtherTabs({deletedId: id});

@@ -15,7 +15,8 @@ import {LibraryList} from './LibraryList';
 export const LibraryBrowser = () => {
   const {t} = useTranslation();
   // Deferred, so that a screen opening over the list is drawn first.
-  const {rows, texts, textsLoaded} = useDeferredValue(useLibraryStore());
+  const {rows, texts, status} = useDeferredValue(useLibraryStore());
+  const isSearchable = status === 'searchable';
   const choices = useChoices();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState({});
@@ -25,18 +26,20 @@ export const LibraryBrowser = () => {
     [rows, chosen, searchedQuery, texts],
   );
 
-  const options = {
-    ...choices,
-    arena: [
-      ...choices.arena,
-      {value: OTHER_ARENA, label: t('library.otherArena')},
-    ],
-  };
-  const filters = ['kind', 'level', 'focus', 'arena'].map(key => ({
-    key,
-    label: t(`fields.${key}`),
-    options: options[key],
-  }));
+  const filters = useMemo(() => {
+    const options = {
+      ...choices,
+      arena: [
+        ...choices.arena,
+        {value: OTHER_ARENA, label: t('library.otherArena')},
+      ],
+    };
+    return ['kind', 'level', 'focus', 'arena'].map(key => ({
+      key,
+      label: t(`fields.${key}`),
+      options: options[key],
+    }));
+  }, [choices, t]);
   const showAll = () => {
     setQuery('');
     setChosen({});
@@ -53,7 +56,7 @@ export const LibraryBrowser = () => {
       <FilterChips filters={filters} values={chosen} onChange={setChosen} />
       <View
         testID="library-results"
-        aria-busy={searchedQuery !== query}
+        aria-busy={!isSearchable || searchedQuery !== query}
         style={styles.results}>
         {found.length > 0 && (
           <LibraryList
@@ -61,10 +64,10 @@ export const LibraryBrowser = () => {
             searchKey={JSON.stringify([searchedQuery, chosen])}
           />
         )}
-        {!found.length && !textsLoaded && (
+        {!found.length && !isSearchable && (
           <EmptyState title={t('library.searching')} />
         )}
-        {!found.length && textsLoaded && (
+        {!found.length && isSearchable && (
           <EmptyState
             title={t('library.noMatchTitle')}
             body={t('library.noMatchBody')}>

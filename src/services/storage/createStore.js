@@ -1,5 +1,6 @@
 import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
+import isString from 'lodash/isString';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import {
@@ -12,6 +13,7 @@ import {
   targetsFirst,
 } from '../../core/library';
 import {ROWS_PREFIX, TEXTS_PREFIX, editIndex, visitEntries} from './indexPages';
+import {isRow, readRecentRows} from './recentRows';
 import {
   ITEM_PREFIX,
   TOMBSTONE,
@@ -25,10 +27,8 @@ import {
 } from './records';
 
 const ITEMS_PER_WRITE = 200;
-// Small reads leave the screen responsive while search text loads.
-const TEXT_PAGES_PER_READ = 4;
-
-const isRow = (row, id) => row?.id === id && typeof row.title === 'string';
+// Small reads leave the screen responsive while the index loads.
+const PAGES_PER_READ = 8;
 
 const decodeOrNull = (id, raw) => {
   try {
@@ -82,7 +82,7 @@ export const createStore = (storage, exclusively) => {
           }
         }
         await Promise.allSettled([
-          storage.setMany(index.changes()),
+          storage.setMany(await index.changes()),
           storage.removeMany(deletedKeys),
         ]);
       });
@@ -90,34 +90,43 @@ export const createStore = (storage, exclusively) => {
     return found;
   };
 
-  const listRows = async () => {
-    const {ids, rows: pageKeys} = await readKeys();
-    const rows = [];
-    visitEntries(await readMany(storage, pageKeys), (id, row) => {
-      if (isRow(row, id) && ids.delete(id)) {
-        rows.push(row);
-      }
-    });
-    (await reindex([...ids])).forEach((item, id) =>
-      rows.push(item ? rowOf(item) : damagedRow(id)),
-    );
-    return rows;
-  };
-
-  const listSearchTexts = async () => {
-    const {ids, texts: pageKeys} = await readKeys();
-    const texts = new Map();
-    for (const some of chunk(pageKeys, TEXT_PAGES_PER_READ)) {
-      visitEntries(await storage.getMany(some), (id, text) => {
-        if (typeof text === 'string' && ids.delete(id)) {
-          texts.set(id, text);
+  // The sound entries of one half of the index, and the items that lack one.
+  const readIndex = async (half, isSound) => {
+    const {ids, [half]: pageKeys} = await readKeys();
+    const entries = new Map();
+    for (const some of chunk(pageKeys, PAGES_PER_READ)) {
+      visitEntries(await storage.getMany(some), (id, entry) => {
+        if (isSound(entry, id) && ids.delete(id)) {
+          entries.set(id, entry);
         }
       });
     }
-    (await reindex([...ids])).forEach(
-      (item, id) => item && texts.set(id, searchTextOf(item)),
+    return {entries, unindexedIds: [...ids]};
+  };
+
+  const listRows = async () => {
+    // Under the lock, or an item deleted meanwhile would be listed again.
+    const {entries, unindexedIds} = await exclusively(() =>
+      readIndex('rows', (row, id) => isRow(row) && row.id === id),
     );
-    return texts;
+    (await reindex(unindexedIds)).forEach((item, id) =>
+      entries.set(id, item ? rowOf(item) : damagedRow(id)),
+    );
+    return [...entries.values()];
+  };
+
+  const listSearchTexts = async () => {
+    const {entries, unindexedIds} = await readIndex('texts', isString);
+    (await reindex(unindexedIds)).forEach(
+      (item, id) => item && entries.set(id, searchTextOf(item)),
+    );
+    return entries;
+  };
+
+  const listings = {
+    rows: listRows,
+    recent: () => readRecentRows(storage),
+    searchText: listSearchTexts,
   };
 
   const write = async items => {
@@ -138,7 +147,7 @@ export const createStore = (storage, exclusively) => {
           : await index.set(item, pageOf(stored[key]));
       values[key] = encodeItem(item, page);
     }
-    await storage.setMany({...values, ...index.changes()});
+    await storage.setMany({...values, ...(await index.changes())});
   };
 
   const remove = async id => {
@@ -170,22 +179,21 @@ export const createStore = (storage, exclusively) => {
         );
       }
     }
-    await storage.setMany({...values, ...index.changes()});
+    await storage.setMany({...values, ...(await index.changes())});
     // The item is gone already; `list` sweeps a tombstone that stays.
     await Promise.allSettled([storage.removeItem(itemKey(id))]);
   };
 
   return {
-    /** Every item's row, or with `searchText` a Map from id to folded text. */
-    list: ({searchText = false} = {}) =>
-      searchText ? listSearchTexts() : listRows(),
+    /** Every item's row; or the few "recent" rows, or a Map from id to "searchText". */
+    list: (part = 'rows') => listings[part](),
 
     /**
      * The item, or null. Rejects with a Refusal if it is damaged, and keeps it.
      * A batch of ids gives an array instead, with a Refusal in a damaged item's place.
      */
     get: async idOrBatch => {
-      const stored = await exclusively(() => readItems([idOrBatch].flat()));
+      const stored = await readItems([idOrBatch].flat());
       return Array.isArray(idOrBatch)
         ? stored.map(({id, raw}) => attempt(decodeItem, id, raw))
         : decodeItem(idOrBatch, stored[0].raw);

@@ -1,4 +1,5 @@
 import {rowOf, searchTextOf} from '../../core/library';
+import {RECENT_KEY, recentRowsAfter} from './recentRows';
 import {parseStored} from './records';
 
 // A save rewrites one page whatever the library's size, and a page of the
@@ -12,6 +13,7 @@ export const TEXTS_PREFIX = 'texts:';
 /** Gathers changes to the index, to be written in one transaction with the items. */
 export const editIndex = storage => {
   const pages = new Map();
+  const changedRows = new Map();
   let openPage;
 
   const load = async page => {
@@ -41,20 +43,25 @@ export const editIndex = storage => {
       const {rows, texts} = await load(page);
       rows.set(item.id, rowOf(item));
       texts.set(item.id, searchTextOf(item));
+      changedRows.set(item.id, rows.get(item.id));
       return page;
     },
     drop: async (id, page) => {
       const {rows, texts} = await load(page);
       rows.delete(id);
       texts.delete(id);
+      changedRows.set(id, null);
     },
-    changes: () => {
+    changes: async () => {
       const values =
         openPage === undefined ? {} : {[OPEN_PAGE_KEY]: String(openPage)};
       pages.forEach(({rows, texts}, page) => {
         values[ROWS_PREFIX + page] = JSON.stringify(Object.fromEntries(rows));
         values[TEXTS_PREFIX + page] = JSON.stringify(Object.fromEntries(texts));
       });
+      if (changedRows.size) {
+        values[RECENT_KEY] = await recentRowsAfter(storage, changedRows);
+      }
       return values;
     },
   };

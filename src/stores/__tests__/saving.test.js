@@ -145,8 +145,8 @@ test('a duplicate is an item of its own', async () => {
   await duplicateItem('Grid');
   await wait(0);
   expect(await store.list()).toMatchObject([
-    {title: 'Grid'},
     {title: 'Grid (copy)', goal: 'Same'},
+    {title: 'Grid'},
   ]);
 });
 

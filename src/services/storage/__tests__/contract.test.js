@@ -53,9 +53,20 @@ describe.each([
     await store.put(course);
     await store.put({...course, title: 'Grid'});
     expect(await store.list()).toMatchObject([{id: 'c', title: 'Grid'}]);
-    expect([...(await store.list({searchText: true}))]).toEqual([
+    expect([...(await store.list('searchText'))]).toEqual([
       ['c', 'grid uber kreuz'],
     ]);
+  });
+
+  test('gives the newest rows first as the recent ones', async () => {
+    const {store} = create();
+    await store.put([
+      course,
+      sampleItem('plan', 'gone'),
+      sampleItem('plan', 'new', {updatedAt: '2028-01-01T10:00:00Z'}),
+    ]);
+    await store.remove('gone');
+    expect(await store.list('recent')).toMatchObject([{id: 'new'}, {id: 'c'}]);
   });
 
   test('empties links to a removed item, and keeps the exercises', async () => {

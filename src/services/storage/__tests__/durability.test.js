@@ -81,8 +81,11 @@ const inject = (device, {fault, faultyWrite}) => {
 const expectAgreement = async (store, items) => {
   expect(await contentsOf(store)).toEqual(items);
   expect(sortBy(await store.list(), 'id')).toEqual(items.map(rowOf));
-  expect(await store.list({searchText: true})).toEqual(
+  expect(await store.list('searchText')).toEqual(
     new Map(items.map(item => [item.id, searchTextOf(item)])),
+  );
+  expect(items.map(rowOf)).toEqual(
+    expect.arrayContaining(await store.list('recent')),
   );
   const ids = new Set(items.map(({id}) => id));
   expect(items.flatMap(linkedIdsOf).filter(id => !ids.has(id))).toEqual([]);

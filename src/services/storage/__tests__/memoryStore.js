@@ -1,6 +1,7 @@
 import {
   SETTINGS_ID,
   keepLinks,
+  mergeRows,
   rowOf,
   searchTextOf,
 } from '../../../core/library';
@@ -21,10 +22,10 @@ export const createMemoryStore = () => {
 
   const store = {
     isFull: false,
-    list: async ({searchText} = {}) =>
-      searchText
+    list: async part =>
+      part === 'searchText'
         ? new Map(listed().map(item => [item.id, searchTextOf(item)]))
-        : listed().map(rowOf),
+        : mergeRows([], listed().map(rowOf)),
     get: async idOrBatch =>
       Array.isArray(idOrBatch) ? idOrBatch.map(find) : find(idOrBatch),
     put: async itemOrBatch => {
