@@ -138,7 +138,6 @@ const discarding = async (ids, erase) => {
     await erase();
   } catch (error) {
     setAside.forEach(queueSave);
-    await loadLibrary();
     throw error;
   }
 };
@@ -152,8 +151,6 @@ export const dropDeleted = id => {
 };
 
 export const deleteItem = async id => {
-  // Hidden at once: finding the plans that link to it takes a moment in a large library.
-  hideFromLibrary(id);
   await discarding([id], () => store.remove(id));
   dropDeleted(id);
   tellOtherTabs({deletedId: id});
