@@ -1,3 +1,4 @@
+import {expectAccessible} from './support/access.mjs';
 import {
   button,
   closeSheet,
@@ -251,4 +252,32 @@ test('the mouse drags from the library once, and the wheel zooms', async ({
   await button(page, 'Close').click();
   await expect(page.getByTestId('course-fences')).toHaveText('1');
   expect(await poseOf(page, /^Planks/)).toEqual([8, 25, 0]);
+});
+
+test('every panel and sheet is accessible', async ({page}) => {
+  const points = [
+    {x: 4, y: 10},
+    {x: 4, y: 30},
+  ];
+  await openItem(
+    page,
+    courseWith([{x: 10, y: 20}], {
+      lines: [{id: 'line', colour: '#C2500A', points}],
+    }),
+  );
+  const visit = async (...names) => {
+    for (const name of names) {
+      await button(page, name).tap();
+      await expectAccessible(page);
+    }
+  };
+  await visit('Obstacles', 'Close', 'Draw line');
+  await button(page, 'Cancel').tap();
+  await visit('Arena');
+  await closeSheet(page);
+  for (const row of [/^Vertical/, /^Riding line/]) {
+    await visit('List', row, 'Edit');
+    await closeSheet(page);
+    await button(page, 'Close').tap();
+  }
 });

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import {PNG} from 'pngjs';
+import {expectAccessible} from './support/access.mjs';
 import {
   addItems,
   button,
@@ -146,12 +146,10 @@ test('the preview follows the options, and turns by swipe or button', async ({
   expect(await pageCount(page)).toBeLessThan(pagesWithTable);
   await expect(paper).toBeInViewport({ratio: 0.99});
 
-  const audit = () =>
-    new AxeBuilder({page}).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect((await audit()).violations).toEqual([]);
+  await expectAccessible(page);
   await paper.tap();
   await expect(page.getByRole('dialog')).toContainText('Travers left');
-  expect((await audit()).violations).toEqual([]);
+  await expectAccessible(page);
   await closeSheet(page);
 });
 
@@ -240,6 +238,7 @@ test('a shared plan opens on another device with its course', async ({
   await button(page, 'Export').tap();
   await choose(page, 'Design file');
   await expect(page.getByText('With 1 linked design')).toBeVisible();
+  await expectAccessible(page);
   const [{name, bytes}] = await download(page, 'Share file');
   expect(name).toBe('Tuesday.json');
 

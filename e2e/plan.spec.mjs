@@ -1,3 +1,4 @@
+import {expectAccessible} from './support/access.mjs';
 import {
   addItems,
   button,
@@ -108,6 +109,7 @@ test('an exercise sheet closed untouched saves nothing', async ({page}) => {
   await button(page, 'Add exercise').tap();
   await closeSheet(page);
   await expect(shownText(page, 'No exercises yet')).toBeVisible();
+  await expectAccessible(page);
   await goBack(page);
   await expect(shownText(page, 'Nothing saved yet')).toBeVisible();
 });
@@ -153,6 +155,7 @@ test('a ready-made exercise arrives with its words and its link', async ({
   await button(page, 'Add exercise').tap();
   await button(page, 'Choose a ready-made exercise').tap();
   await page.getByRole('searchbox', {name: 'Search', exact: true}).fill('ZIG');
+  await expectAccessible(page);
   await button(page, /^Canter zig-zag/).tap();
   await expect(field(page, 'Instructions')).toHaveValue(/^Ride half-passes/);
   await button(page, 'Done').tap();
@@ -179,6 +182,7 @@ test('the link picker searches a long library and the lateral exercises', async 
   expect(await choices.count()).toBeLessThan(50);
   await search.fill('kur');
   await expect(choices).toHaveText([/^Kür20×60/]);
+  await expectAccessible(page);
   await choices.tap();
 
   await button(page, 'Change the link to Kür').tap();
@@ -188,6 +192,7 @@ test('the link picker searches a long library and the lateral exercises', async 
   await expect(
     button(page, 'Change the link to Shoulder-in to renvers'),
   ).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Remove link').tap();
   await expect(button(page, 'Link a course or routine')).toBeVisible();
 });
@@ -232,6 +237,7 @@ test('Follow shows one exercise at a time, with its diagram and its time', async
   await expect(timer).toHaveText('Time left15:00');
   await expect(shownText(page, 'Exercise 2 of 3 · 15 min')).toBeVisible();
   await expect(page.getByRole('img', {name: /20.*40/})).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Next exercise').tap();
   await button(page, 'Finish').tap();
   await expect(total(page)).toBeVisible();

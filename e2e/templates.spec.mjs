@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import {expectAccessible} from './support/access.mjs';
 import {
   button,
   closeSheet,
@@ -96,10 +96,7 @@ test('the way from a template to following it has no accessibility faults', asyn
   ];
   for (const control of controls) {
     await control.waitFor();
-    const {violations} = await new AxeBuilder({page})
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    expect(violations).toEqual([]);
+    await expectAccessible(page);
     await control.tap();
   }
 });

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   zoom: {
     position: 'absolute',
-    right: space.lg,
+    right: space.xs,
     bottom: space.xs,
     gap: space.sm,
     pointerEvents: 'box-none',

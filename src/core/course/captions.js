@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import {curveThrough, pointAlong, sampleCurve} from './curve';
 import {compassBearingDeg, placePoint} from './geometry';
 import {labelSizePx, placeLabels} from './labels';
@@ -12,10 +13,27 @@ const BESIDE_PX = 4;
 // A caption on a line shorter than this many captions would hide it.
 const SHORTEST_COVERED = 1.6;
 
+const TRACE_STEP_PX = 12;
+const MOST_TRACE_DOTS = 150;
+
 const sizeOf = text => ({
   widthPx: CAPTION_PX * (0.58 * text.length + 1),
   heightPx: CAPTION_PX * 1.7,
 });
+
+// A caption that lay on another line would seem to be that line's.
+const traceOf = ({line, samples}, pxPerM) => {
+  const lengthM = samples.at(-1).atM;
+  const count = Math.min(
+    MOST_TRACE_DOTS,
+    Math.ceil((lengthM * pxPerM) / TRACE_STEP_PX),
+  );
+  return times(count, index => ({
+    ...pointAlong(samples, (lengthM * (index + 0.5)) / count),
+    radiusM: 2 / pxPerM,
+    owner: line,
+  }));
+};
 
 // On the line, then just touching it on either side.
 const spotsFor = (samples, {widthPx, heightPx}, {pxPerM, turnDeg}) => {
@@ -38,8 +56,8 @@ const spotsFor = (samples, {widthPx, heightPx}, {pxPerM, turnDeg}) => {
 };
 
 /**
- * Each line's fullest caption that has room inside the arena, clear of obstacles, numbers
- * and other captions, as {line, text, x, y, widthPx, heightPx}.
+ * Each line's fullest caption that has room inside the arena, clear of obstacles, numbers,
+ * other lines and their captions, as {line, text, x, y, widthPx, heightPx}.
  */
 export const placeCaptions = (course, projection, t) => {
   if (!course.lines.length) {
@@ -51,14 +69,20 @@ export const placeCaptions = (course, projection, t) => {
       room.discsOf(label, labelSizePx(label.text, projection.pxPerM)),
     )
     .forEach(room.take);
-  const isClear = disc =>
-    room.isInside(disc) &&
-    room.isOffWriting(disc) &&
-    room.isOffObstacles(disc, OBSTACLE_GAP_PX);
+  const curves = course.lines
+    .map(line => ({
+      line,
+      samples: sampleCurve(curveThrough(line.points, course)),
+    }))
+    .filter(({samples}) => samples.length);
+  curves.flatMap(curve => traceOf(curve, projection.pxPerM)).forEach(room.take);
 
-  return course.lines.flatMap(line => {
-    const samples = sampleCurve(curveThrough(line.points, course));
-    for (const text of samples.length ? lineCaptions(line, t) : []) {
+  return curves.flatMap(({line, samples}) => {
+    const isClear = disc =>
+      room.isInside(disc) &&
+      room.isOffWriting(disc, line) &&
+      room.isOffObstacles(disc, OBSTACLE_GAP_PX);
+    for (const text of lineCaptions(line, t)) {
       const size = sizeOf(text);
       const spot = spotsFor(samples, size, projection).find(each =>
         room.discsOf(each, size).every(isClear),

@@ -1,19 +1,31 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
-import {between} from '../dressage/geometry';
+import {advance, between} from '../dressage/geometry';
 import {kindOf} from './catalogue';
 import {distance, localPoint, placePoint} from './geometry';
 import {effortLabels} from './numbering';
 import {createRoom} from './room';
 
 const GAP_PX = 4;
+// Nearer than this to a neighbour, a number could be taken for the neighbour's.
+const NEIGHBOUR_GAP_PX = 7;
 // Where on the obstacle's width a leader ends: on the pole, since neighbours' wings may touch.
 const LEADER_END_SHARE = 0.3;
-const LEADER_DOT_PX = 5;
-const TIDY_RINGS_PX = [15, 23, 31, 42, 54];
-const CROWDED_RINGS_PX = [12, 24, 38, 52, 68, 86, 106];
+const LEADER_TAKES = {radiusPx: 1, everyPx: 6};
+const LEADER_PROBES = {radiusPx: 0.5, everyPx: 2};
+// A leader may pass under this much of another label's rim.
+const RIM_PX = 2.5;
 // Straight out from the wing first.
 const WAYS_DEG = [0, 25, -25, 50, -50, 75, -75, 105, -105, 140, -140];
+
+const ringsOf = radiiPx =>
+  radiiPx.flatMap(radiusPx =>
+    WAYS_DEG.map(deg => advance({x: 0, y: 0}, deg, radiusPx)),
+  );
+
+const TIDY_RINGS_PX = ringsOf([15, 23, 31, 43, 58]);
+// Where there is no clear ground, a label may lie on an obstacle.
+const CROWDED_RINGS_PX = ringsOf([12, 24, 38, 52, 68, 86, 106]);
 
 /** A label's size on the page. It shrinks a little in a crowded, distant view, but stays legible. */
 export const labelSizePx = (text, pxPerM) => {
@@ -36,23 +48,24 @@ const wingSpots = (obstacle, pxPerM) => {
   }));
 };
 
-const onRings = ({obstacle, spot}, ringsPx, pxPerM, accepts) => {
+// Places round both wings, nearest first. A place's leader is looked at only once it has room.
+const onRings = ({obstacle, spot}, offsetsPx, pxPerM, hasRoom, isReached) => {
   const {widthM} = kindOf(obstacle);
-  for (const ringPx of ringsPx) {
-    for (const deg of WAYS_DEG) {
-      for (const side of [1, -1]) {
-        const {x, y} = placePoint(
-          {x: ringPx / pxPerM, y: 0},
-          {x: widthM / 2, y: spot.y, rotationDeg: deg},
+  for (const offset of offsetsPx) {
+    for (const side of [1, -1]) {
+      const place = placePoint(
+        {
+          x: side * (widthM / 2 + offset.x / pxPerM),
+          y: spot.y + offset.y / pxPerM,
+        },
+        obstacle,
+      );
+      if (hasRoom(place)) {
+        place.leaderTo = placePoint(
+          {x: side * widthM * LEADER_END_SHARE, y: spot.y},
+          obstacle,
         );
-        const place = {
-          ...placePoint({x: side * x, y}, obstacle),
-          leaderTo: placePoint(
-            {x: side * widthM * LEADER_END_SHARE, y: spot.y},
-            obstacle,
-          ),
-        };
-        if (accepts(place)) {
+        if (isReached(place)) {
           return place;
         }
       }
@@ -61,16 +74,14 @@ const onRings = ({obstacle, spot}, ringsPx, pxPerM, accepts) => {
   return undefined;
 };
 
-const leaderDots = (place, pxPerM) =>
+const leaderDots = (place, pxPerM, {radiusPx, everyPx}) =>
   place.leaderTo
-    ? range(
-        0,
-        1,
-        LEADER_DOT_PX / (distance(place, place.leaderTo) * pxPerM),
-      ).map(share => ({
-        ...between(place.leaderTo, place, share),
-        radiusM: 1 / pxPerM,
-      }))
+    ? range(0, 1, everyPx / (distance(place, place.leaderTo) * pxPerM)).map(
+        share => ({
+          ...between(place.leaderTo, place, share),
+          radiusM: radiusPx / pxPerM,
+        }),
+      )
     : [];
 
 const findPlaces = (course, view) => {
@@ -86,9 +97,8 @@ const findPlaces = (course, view) => {
   const isLegible = disc => room.isInside(disc) && room.isOffWriting(disc);
   const isClear = disc => isLegible(disc) && room.isOffObstacles(disc);
   const take = (place, {size}) => {
-    [...room.discsOf(place, size), ...leaderDots(place, pxPerM)].forEach(
-      room.take,
-    );
+    room.discsOf(place, size).forEach(room.take);
+    leaderDots(place, pxPerM, LEADER_TAKES).forEach(room.take);
     return place;
   };
   const wingsOf = ({obstacle, spot: {x, y}}) =>
@@ -96,25 +106,30 @@ const findPlaces = (course, view) => {
 
   // All that fit beside a wing go first, so that no leader takes their place.
   const atWings = wanted.map(label => {
-    const place = wingsOf(label).find(wing =>
+    const clearWings = wingsOf(label).filter(wing =>
       room.discsOf(wing, label.size).every(isClear),
     );
+    const place =
+      clearWings.find(wing =>
+        room
+          .discsOf(wing, label.size)
+          .every(disc =>
+            room.isOffObstacles(disc, NEIGHBOUR_GAP_PX, label.obstacle),
+          ),
+      ) ?? clearWings[0];
     return place && take(place, label);
   });
   const furtherOff = label => {
-    const discsAt = place => room.discsOf(place, label.size);
+    const passes = test => place => room.discsOf(place, label.size).every(test);
+    const isReached = place =>
+      leaderDots(place, pxPerM, LEADER_PROBES).every(
+        dot =>
+          room.isOffObstacles(dot, 0, label.obstacle) &&
+          room.isOffWriting({...dot, radiusM: -RIM_PX / pxPerM}),
+      );
     return (
-      onRings(
-        label,
-        TIDY_RINGS_PX,
-        pxPerM,
-        place =>
-          discsAt(place).every(isClear) &&
-          leaderDots(place, pxPerM).every(room.isOffWriting),
-      ) ??
-      onRings(label, CROWDED_RINGS_PX, pxPerM, place =>
-        discsAt(place).every(isLegible),
-      ) ??
+      onRings(label, TIDY_RINGS_PX, pxPerM, passes(isClear), isReached) ??
+      onRings(label, CROWDED_RINGS_PX, pxPerM, passes(isLegible), () => true) ??
       wingsOf(label)[0]
     );
   };

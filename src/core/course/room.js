@@ -1,9 +1,8 @@
-import times from 'lodash/times';
 import {footprintOf, gapToObstacleM} from './catalogue';
 import {boundsOf, distance} from './geometry';
 
-// No disc that asks for room has a larger radius.
-const REACH_PX = 14;
+// No disc asks for more room than this round its middle.
+const REACH_PX = 18;
 const CELL_PX = 24;
 const LEAST_CELL_M = 2;
 
@@ -35,38 +34,51 @@ const createIndex = pxPerM => {
 export const createRoom = (course, {pxPerM, turnDeg = 0}) => {
   const obstacles = createIndex(pxPerM);
   const written = createIndex(pxPerM);
-  course.obstacles.forEach(each =>
-    obstacles.add(each, boundsOf(footprintOf(each))),
-  );
+  course.obstacles.forEach(obstacle => {
+    const outline = footprintOf(obstacle);
+    obstacles.add(
+      {obstacle, outerM: distance(obstacle, outline[0])},
+      boundsOf(outline),
+    );
+  });
   const level = turnDeg % 180 ? {x: 0, y: 1} : {x: 1, y: 0};
 
   return {
     discsOf: ({x, y}, {widthPx, heightPx}) => {
       const gaps = Math.ceil((1.5 * (widthPx - heightPx)) / heightPx);
-      return times(gaps + 1, index => {
+      const radiusM = heightPx / 2 / pxPerM;
+      const discs = [];
+      for (let index = 0; index <= gaps; index++) {
         const offM =
           gaps && ((widthPx - heightPx) * (index / gaps - 0.5)) / pxPerM;
-        return {
-          x: x + level.x * offM,
-          y: y + level.y * offM,
-          radiusM: heightPx / 2 / pxPerM,
-        };
-      });
+        discs.push({x: x + level.x * offM, y: y + level.y * offM, radiusM});
+      }
+      return discs;
     },
     // A disc may lie half over the wall, where the metre marks leave a gap.
     isInside: ({x, y, radiusM}) =>
       Math.min(x, y, course.arenaWidthM - x, course.arenaLengthM - y) >=
       radiusM / 2,
-    isOffObstacles: (disc, gapPx = 0) =>
-      obstacles
+    isOffObstacles: (disc, gapPx = 0, own = null) => {
+      const needM = disc.radiusM + gapPx / pxPerM;
+      return obstacles
         .near(disc)
         .every(
-          each => gapToObstacleM(disc, each) >= disc.radiusM + gapPx / pxPerM,
-        ),
-    isOffWriting: disc =>
+          ({obstacle, outerM}) =>
+            obstacle === own ||
+            distance(disc, obstacle) >= outerM + needM ||
+            gapToObstacleM(disc, obstacle) >= needM,
+        );
+    },
+    // What is taken with an `owner` is in the way of all but that owner.
+    isOffWriting: (disc, own = null) =>
       written
         .near(disc)
-        .every(other => distance(disc, other) >= disc.radiusM + other.radiusM),
+        .every(
+          other =>
+            other.owner === own ||
+            distance(disc, other) >= disc.radiusM + other.radiusM,
+        ),
     take: disc => written.add(disc, boundsOf([disc]), disc.radiusM),
   };
 };
