@@ -28,11 +28,11 @@ test('check 2: create and find a course', async ({page, finger}) => {
   await button(page, 'Cross-pole').tap();
   await button(page, 'Vertical').tap();
   const canvas = await canvasOf(page).boundingBox();
-  await finger.drag(
-    await centreOf(button(page, 'Vertical')),
-    {x: canvas.x + canvas.width / 2, y: canvas.y + 120},
-    {holdMs: 150},
-  );
+  await finger.drag(await centreOf(button(page, 'Vertical')), {
+    x: canvas.x + canvas.width / 2,
+    y: canvas.y + 120,
+  });
+  // No pause: the tap straight after a flick must count.
   await button(page, 'Close').tap();
   await expect(page.getByTestId('course-fences')).toHaveText('3');
 
@@ -280,4 +280,15 @@ test('every panel and sheet is accessible', async ({page}) => {
     await closeSheet(page);
     await button(page, 'Close').tap();
   }
+});
+
+test('on a phone held sideways, the tools stand beside the arena', async ({
+  page,
+}) => {
+  await openItem(page, courseWith([]));
+  await page.setViewportSize({width: 844, height: 390});
+  await expect
+    .poll(async () => (await canvasOf(page).boundingBox()).height)
+    .toBeGreaterThan(250);
+  await expect(button(page, 'List')).toBeInViewport({ratio: 1});
 });

@@ -106,13 +106,24 @@ test('a plan prints the diagrams of what it links to', async ({
   await watchPrinting(page);
   await libraryRow(page, 'Tuesday').tap();
   await button(page, 'Export').tap();
-  const {pages} = await readAsPdf(context, (await print(page)).html);
+  const {html} = await print(page);
+  const {pages} = await readAsPdf(context, html);
 
   expect(pages[0]).toContain('A calm round');
   expect(pages[0]).toContain('Exercise 1 Look up and count.');
   expect(pages[0]).toContain('Total time 30 min');
   expect(pages.join(' ')).toMatch(
     /Grid A.*1 Vertical 85 cm.*Canter zig-zag.*Diagrams/,
+  );
+
+  // A phone's converter sets the paper itself, rounded down, and may ignore @page and shrink to fit.
+  const converted = await readAsPdf(context, html.replace(/@page{.*?}/, ''), {
+    width: '8.263in',
+    height: '11.694in',
+    scale: 0.8,
+  });
+  expect(converted.pages.map(text => text.match(/Page \d+ of \d+/g))).toEqual(
+    pages.map((_, index) => [`Page ${index + 1} of ${pages.length}`]),
   );
 });
 

@@ -52,6 +52,8 @@ test('check 12: delete cascade', async ({page}) => {
   await expect(button(page, 'Open Grid A')).toBeVisible();
   await goBack(page);
 
+  // The new plan pushes the course down a row.
+  await libraryRow(page, 'Tuesday').waitFor();
   await button(page, 'More for Grid A').tap();
   await button(page.getByRole('dialog'), 'Delete').tap();
   await button(page.getByRole('dialog', {name: /^Delete/}), 'Delete').tap();

@@ -26,10 +26,14 @@ export const print = async page => {
 };
 
 /** Prints HTML to a real PDF, and reads each page's text and the paper's size in points. */
-export const readAsPdf = async (context, html) => {
+export const readAsPdf = async (
+  context,
+  html,
+  paper = {preferCSSPageSize: true},
+) => {
   const printer = await context.newPage();
   await printer.setContent(html);
-  const bytes = await printer.pdf({preferCSSPageSize: true});
+  const bytes = await printer.pdf(paper);
   await printer.close();
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const {text} = await extractText(pdf);

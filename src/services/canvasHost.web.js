@@ -20,8 +20,9 @@ export const listenToWheel = (view, onZoom) => {
 };
 
 /** Chromium takes a quick stroke for a fling, and would spend the next tap on stopping it. */
-export const preventFlings = view => {
-  const prevent = event => event.cancelable && event.preventDefault();
+export const preventFlings = (view, isOurs = () => true) => {
+  const prevent = event =>
+    event.cancelable && isOurs() && event.preventDefault();
   view.addEventListener('touchmove', prevent, {passive: false});
   return () => view.removeEventListener('touchmove', prevent);
 };

@@ -20,8 +20,8 @@ const PANELS = {
   pen: PenPanel,
 };
 
-/** The panel under the canvas. It is no modal sheet, since closing one would cancel a drag out of it. */
-export const CourseDock = ({course, tools, placing}) => {
+/** The panel under or beside the canvas. It is no modal sheet, since closing one would cancel a drag out of it. */
+export const CourseDock = ({course, tools, placing, isBeside}) => {
   const {bottom} = useSafeAreaInsets();
   const [category, onCategory] = useState(OBSTACLE_CATEGORIES[0]);
   const Panel = PANELS[tools.panel];
@@ -29,6 +29,7 @@ export const CourseDock = ({course, tools, placing}) => {
     <View
       style={[
         styles.dock,
+        isBeside && styles.beside,
         {minHeight: HEIGHT_PX + bottom, paddingBottom: bottom},
       ]}>
       <Panel {...{course, tools, placing, category, onCategory}} />
@@ -46,4 +47,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.card,
   },
+  beside: {width: 360, alignSelf: 'flex-end'},
 });

@@ -1,9 +1,10 @@
-import {memo, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colours, radius, space} from '../../../constants/theme';
 import {kindMeasure} from '../../../core/course';
+import {preventFlings} from '../../../services/canvasHost';
 import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';
 import {ObstacleIcon} from '../ObstacleIcon';
@@ -17,6 +18,8 @@ export const ObstacleTile = memo(({kind, placing}) => {
   const [lifted, setLifted] = useState(false);
   // A browser follows a mouse drag with a click, which must not place a second one.
   const wasDragged = useRef(false);
+  const view = useRef(null);
+  useEffect(() => preventFlings(view.current, () => wasDragged.current), []);
 
   const drag = usePanGesture({
     runOnJS: true,
@@ -46,7 +49,7 @@ export const ObstacleTile = memo(({kind, placing}) => {
   const name = t(`obstacles.${kind.key}`);
   return (
     <GestureDetector gesture={drag} touchAction="pan-x">
-      <View collapsable={false}>
+      <View ref={view} collapsable={false}>
         <Tappable
           label={name}
           onPress={place}
