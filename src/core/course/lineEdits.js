@@ -18,7 +18,7 @@ export const snapPoint = ({x, y}, arena) =>
   );
 
 /** Drops the points that matter least until the line is within the limit. Both ends stay. */
-export const withinPointLimit = (points, toleranceM = 0.01) =>
+const withinPointLimit = (points, toleranceM = 0.01) =>
   points.length <= LIMITS.linePoints
     ? points
     : withinPointLimit(simplify(points, toleranceM, true), toleranceM * 1.3);

@@ -32,7 +32,7 @@ const keptTogether = blocks => {
 };
 
 /** The blocks of each page. */
-export const paginate = (blocks, heightPt) => {
+const paginate = (blocks, heightPt) => {
   const pages = [];
   let usedPt = Infinity;
   for (const run of keptTogether(blocks)) {
