@@ -63,7 +63,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
   globals: {globalThis: 'readonly'},
-  ignorePatterns: ['dist', 'android', 'ios'],
+  ignorePatterns: ['build', 'dist', 'android', 'ios'],
   rules: {'no-shadow': 'error', 'react/react-in-jsx-scope': 'off'},
   overrides: [
     {

@@ -1,9 +1,10 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
-import {OTHER_ARENA, filterRows, searchRows} from '../../core/library';
+import {OTHER_ARENA, filterRows} from '../../core/library';
 import {useChoices} from '../../hooks/useChoices';
+import {useFoundRows} from '../../hooks/useFoundRows';
 import {useLibraryStore} from '../../stores/libraryStore';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
@@ -14,17 +15,13 @@ import {LibraryList} from './LibraryList';
 /** Search and filters over the list of saved items. */
 export const LibraryBrowser = () => {
   const {t} = useTranslation();
-  // Deferred, so that a screen opening over the list is drawn first.
-  const {rows, texts, status} = useDeferredValue(useLibraryStore());
+  const {rows, texts, status} = useLibraryStore();
   const isSearchable = status === 'searchable';
   const choices = useChoices();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState({});
-  const searchedQuery = useDeferredValue(query);
-  const found = useMemo(
-    () => searchRows(filterRows(rows, chosen), searchedQuery, texts),
-    [rows, chosen, searchedQuery, texts],
-  );
+  const filtered = useMemo(() => filterRows(rows, chosen), [rows, chosen]);
+  const found = useFoundRows(filtered, query, texts);
 
   const filters = useMemo(() => {
     const options = {
@@ -56,12 +53,12 @@ export const LibraryBrowser = () => {
       <FilterChips filters={filters} values={chosen} onChange={setChosen} />
       <View
         testID="library-results"
-        aria-busy={!isSearchable || searchedQuery !== query}
+        aria-busy={!isSearchable}
         style={styles.results}>
         {found.length > 0 && (
           <LibraryList
             rows={found}
-            searchKey={JSON.stringify([searchedQuery, chosen])}
+            searchKey={JSON.stringify([query, chosen])}
           />
         )}
         {!found.length && !isSearchable && (

@@ -92,8 +92,8 @@ export const LibraryList = memo(({rows, searchKey}) => {
               offset: heightPx * index,
             })}
             initialNumToRender={7}
-            maxToRenderPerBatch={2}
-            windowSize={3}
+            maxToRenderPerBatch={4}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}

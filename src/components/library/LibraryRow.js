@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
@@ -10,15 +11,23 @@ import {SwipeActions} from './SwipeActions';
 import {describeRow} from './describeRow';
 import {KIND_ICONS} from './kindIcons';
 
-// One element for all rows, so React skips it when a row shows another item.
+// Shared elements, so that React skips them when a row shows another item.
+const markOf = memoize(kind => {
+  const Icon = KIND_ICONS[kind] ?? TriangleAlert;
+  const colour = colours.kind[kind] ?? colours.danger;
+  return (
+    <>
+      <View style={[styles.bar, {backgroundColor: colour}]} />
+      <Icon size={22} color={colour} aria-hidden />
+    </>
+  );
+});
 const MORE_ICON = <Ellipsis size={20} color={colours.muted} aria-hidden />;
 
 /** `shiftPx` is the swipe's animated value, given only to the row being swiped. */
 export const LibraryRow = memo(({row, heightPx, shiftPx, actions}) => {
   const {t} = useTranslation();
   const {title, goal, kind, facts} = describeRow(row, t);
-  const Icon = KIND_ICONS[row.kind] ?? TriangleAlert;
-  const colour = colours.kind[row.kind] ?? colours.danger;
 
   return (
     <View style={[styles.slot, {height: heightPx}]} testID="library-row">
@@ -30,8 +39,7 @@ export const LibraryRow = memo(({row, heightPx, shiftPx, actions}) => {
           // A mouse swipe ends in a click, which must not open the item.
           onPress={() => !shiftPx && actions.open(row)}
           style={styles.target}>
-          <View style={[styles.bar, {backgroundColor: colour}]} />
-          <Icon size={22} color={colour} aria-hidden />
+          {markOf(row.kind)}
           <View style={styles.words}>
             <AppText variant="strong" numberOfLines={1}>
               {title}

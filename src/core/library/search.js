@@ -34,10 +34,17 @@ export const filterRows = (rows, {kind, level, focus, arena}) =>
     : rows;
 
 /** `texts` maps ids to search text; a row not yet in it is matched on its own words. */
-export const searchRows = (rows, query, texts) => {
+export const searchRows = (rows, query, texts, limit = Infinity) => {
   if (!query.trim()) {
-    return rows;
+    return rows.slice(0, limit);
   }
   const matches = matcherFor(query);
-  return rows.filter(row => matches(texts.get(row.id) ?? searchTextOf(row)));
+  const found = [];
+  for (let index = 0; index < rows.length && found.length < limit; index++) {
+    const row = rows[index];
+    if (matches(texts.get(row.id) ?? searchTextOf(row))) {
+      found.push(row);
+    }
+  }
+  return found;
 };

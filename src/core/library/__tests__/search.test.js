@@ -33,6 +33,22 @@ test('every word must match', () => {
   expect(finds('grid oxer', {title: 'Grid A'})).toBe(false);
 });
 
+test('a limited search gives the start of the whole one', () => {
+  fc.assert(
+    fc.property(
+      anyLibrary,
+      fc.constantFrom('', 'n', 'kür'),
+      fc.nat(4),
+      (items, query, limit) => {
+        const search = (...rest) =>
+          searchRows(items.map(rowOf), query, new Map(), ...rest);
+        expect(search(limit)).toEqual(search().slice(0, limit));
+      },
+    ),
+    {numRuns: 30},
+  );
+});
+
 test('filters combine with AND', () => {
   const choices = {
     kind: KINDS,
