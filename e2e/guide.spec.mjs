@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import {expectAccessible} from './support/access.mjs';
 import {
   button,
   field,
@@ -162,9 +162,17 @@ test('every part of the guide passes an accessibility scan', async ({page}) => {
   await button(page, 'Pause').tap();
   for (const part of ['About', 'Aids', 'Faults', 'Compare', 'Exercises']) {
     await choose(page, part);
-    const {violations} = await new AxeBuilder({page})
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    expect(violations).toEqual([]);
+    await expectAccessible(page);
   }
+  await choose(page, 'Compare');
+  await button(page, /^First horse/).tap();
+  await expectAccessible(page);
+});
+
+test('the chosen movement moves clear of the edge', async ({page}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await openGuide(page);
+  await choose(page, 'Half-pass');
+  await expect(option(page, 'Shoulder-fore')).toBeInViewport({ratio: 0.9});
+  await expect(option(page, 'Half-pass')).toBeInViewport({ratio: 1});
 });

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import {expectAccessible} from './support/access.mjs';
 import {
   button,
   createItem,
@@ -174,15 +174,8 @@ test('on a small phone the library and a step pass an accessibility check', asyn
 }) => {
   await page.setViewportSize({width: 360, height: 640});
   await openItem(page, routineOf('Small', TO_H));
-  const violations = async () =>
-    (
-      await new AxeBuilder({page})
-        .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
-        .analyze()
-    ).violations.map(({id, nodes}) => `${id}: ${nodes[0].html}`);
-
   await button(page, 'Add movement').tap();
-  expect(await violations()).toEqual([]);
+  await expectAccessible(page);
   await chooseMovement(page, 'Figures', 'Circle');
   for (const control of [
     radio(page, 'Walk'),
@@ -192,7 +185,7 @@ test('on a small phone the library and a step pass an accessibility check', asyn
   ]) {
     await expect(control).toBeInViewport({ratio: 0.98});
   }
-  expect(await violations()).toEqual([]);
+  await expectAccessible(page);
   await button(page, 'Done').tap();
-  expect(await violations()).toEqual([]);
+  await expectAccessible(page);
 });

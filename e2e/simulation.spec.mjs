@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import {expectAccessible} from './support/access.mjs';
 import {button, goBack, openItem} from './support/app.mjs';
 import {centreOf} from './support/finger.mjs';
 import {
@@ -245,10 +245,7 @@ test('a wide screen shows both views and the list, which follows the keys', asyn
     .locator('[aria-current=true]');
   await expect(current).toHaveAccessibleName(/^42, Shoulder-in left/);
   await expect(current).toBeInViewport();
-  expect(
-    (await new AxeBuilder({page}).withTags(['wcag2a', 'wcag2aa']).analyze())
-      .violations,
-  ).toEqual([]);
+  await expectAccessible(page);
   await pressKey(page, '0');
   await expect(time(page)).toHaveText('0:00');
 });

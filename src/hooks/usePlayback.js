@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {
   nextFootfallSec,
@@ -13,12 +13,69 @@ import {
   resumeSec,
 } from '../core/playback';
 import {tick} from '../services/haptics';
+import {useLatest} from './useLatest';
 import {useRideClock} from './useRideClock';
 import {useSampled} from './useSampled';
 
 export const SPEEDS = [0.5, 1, 2];
 
-/** The simulation's controls. `mode` is 'ride', 'loop' (one movement) or 'rehearse'. */
+const createControls = ({ride, sec, play, pause, seek, setMode, latest}) => {
+  let scrub = null;
+  const stepTo = footfallSec => () => {
+    pause();
+    seek(footfallSec(ride, sec.get()));
+  };
+  // iOS may report one drag's start twice, or after its first move, and an end half way through.
+  const startScrub = () => {
+    scrub ??= {
+      resumes: latest.current.playing,
+      stepIndex: stepIndexAt(ride, sec.get()),
+    };
+    pause();
+  };
+  return {
+    toggleMode: chosen => setMode(mode => (mode === chosen ? 'ride' : chosen)),
+    togglePlay: () => {
+      const {playing, mode} = latest.current;
+      scrub = null;
+      if (playing) {
+        pause();
+      } else {
+        seek(resumeSec(ride, sec.get(), mode === 'loop'));
+        play();
+      }
+    },
+    jumpTo: index => seek(ride.steps[index].visibleSec),
+    previousStep: () => seek(previousStepSec(ride, sec.get())),
+    nextStep: () => seek(nextStepSec(ride, sec.get())),
+    previousFootfall: stepTo(previousFootfallSec),
+    nextFootfall: stepTo(nextFootfallSec),
+    startScrub,
+    scrubTo: toSec => {
+      startScrub();
+      const index = stepIndexAt(ride, toSec);
+      if (index !== scrub.stepIndex) {
+        scrub.stepIndex = index;
+        tick();
+      }
+      seek(toSec);
+    },
+    endScrub: toSec => {
+      seek(toSec);
+      if (scrub?.resumes && toSec < ride.totalSec) {
+        // The next move may arrive before the render that would say so.
+        latest.current.playing = true;
+        play();
+      }
+      scrub = null;
+    },
+  };
+};
+
+/**
+ * The simulation's state, and its `controls`, which stay the same from render to render.
+ * `mode` is 'ride', 'loop' (one movement) or 'rehearse'.
+ */
 export const usePlayback = (ride, startStepIndex) => {
   const navigation = useNavigation();
   const reducedMotion = useReducedMotion();
@@ -48,11 +105,14 @@ export const usePlayback = (ride, startStepIndex) => {
     return navigation.addListener('blur', pause);
   }, [reducedMotion, navigation, play, pause]);
 
-  const scrub = useRef({resumes: false, stepIndex});
-  const stepTo = footfallSec => () => {
-    pause();
-    seek(footfallSec(ride, sec.get()));
-  };
+  const latest = useLatest({playing, mode});
+  const controls = useMemo(
+    () => ({
+      setSpeed,
+      ...createControls({ride, sec, play, pause, seek, setMode, latest}),
+    }),
+    [ride, sec, play, pause, seek, latest],
+  );
 
   return {
     sec,
@@ -62,38 +122,6 @@ export const usePlayback = (ride, startStepIndex) => {
     mode,
     ended,
     waiting: mode === 'rehearse' && atStepEnd && !ended,
-    setSpeed,
-    toggleMode: chosen => setMode(mode === chosen ? 'ride' : chosen),
-    togglePlay: () => {
-      if (playing) {
-        pause();
-      } else {
-        seek(resumeSec(ride, sec.get(), mode === 'loop'));
-        play();
-      }
-    },
-    jumpTo: index => seek(ride.steps[index].visibleSec),
-    previousStep: () => seek(previousStepSec(ride, sec.get())),
-    nextStep: () => seek(nextStepSec(ride, sec.get())),
-    previousFootfall: stepTo(previousFootfallSec),
-    nextFootfall: stepTo(nextFootfallSec),
-    startScrub: () => {
-      scrub.current = {resumes: playing, stepIndex};
-      pause();
-    },
-    scrubTo: toSec => {
-      const index = stepIndexAt(ride, toSec);
-      if (index !== scrub.current.stepIndex) {
-        scrub.current.stepIndex = index;
-        tick();
-      }
-      seek(toSec);
-    },
-    endScrub: toSec => {
-      seek(toSec);
-      if (scrub.current.resumes && toSec < ride.totalSec) {
-        play();
-      }
-    },
+    controls,
   };
 };

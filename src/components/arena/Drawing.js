@@ -1,17 +1,28 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 
 import {Shapes} from './Shapes';
 
-/** A still picture. Without a `label` it is decoration, hidden from screen readers. */
-export const Drawing = ({shapes, widthPx, heightPx, label, style}) => (
+const Layer = memo(({shapes}) => <Shapes shapes={shapes} />, isEqual);
+
+/**
+ * A still picture of `shapes`, or of `layers` of them, each redrawn only when its content
+ * changes. Without a `label` it is decoration, hidden from screen readers.
+ */
+export const Drawing = ({shapes, layers, widthPx, heightPx, label, style}) => (
   <View
     style={style}
     {...(label
       ? {accessible: true, role: 'img', 'aria-label': label}
       : {'aria-hidden': true})}>
     <Svg width={widthPx} height={heightPx}>
-      <Shapes shapes={shapes} />
+      {layers ? (
+        layers.map((layer, index) => <Layer key={index} shapes={layer} />)
+      ) : (
+        <Shapes shapes={shapes} />
+      )}
     </Svg>
   </View>
 );

@@ -1,9 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
-import {lateralFigures} from '../../core/playback';
 import {useLoopSec} from '../../hooks/useLoopSec';
-import {AppText} from '../AppText';
+import {SmallFigures} from '../simulation';
 import {LoopingHorse} from './LoopingHorse';
 
 const FIGURES_PX = 44;
@@ -15,7 +13,6 @@ const NOSE_ROOM = 0.16;
 
 /** One of two horses side by side, over its measures. */
 export const HalfStage = ({demonstration, phase, size, label, testID}) => {
-  const {t} = useTranslation();
   const sec = useLoopSec(demonstration, phase);
   const {widthPx} = size;
   const heightPx = size.heightPx - FIGURES_PX;
@@ -31,21 +28,7 @@ export const HalfStage = ({demonstration, phase, size, label, testID}) => {
         alongM={Math.max(ALONG_M, (ACROSS_M * heightPx) / widthPx)}
       />
       <View style={[styles.figures, {width: widthPx}]}>
-        {Object.entries(lateralFigures(demonstration.measures, t)).map(
-          ([name, value]) => (
-            <View key={name} accessible style={styles.figure}>
-              <AppText variant="label" numberOfLines={1} style={styles.label}>
-                {t(`simulation.${name}`)}
-              </AppText>
-              <AppText
-                variant="control"
-                numberOfLines={1}
-                testID={`lateral-${name}`}>
-                {value}
-              </AppText>
-            </View>
-          ),
-        )}
+        <SmallFigures measures={demonstration.measures} style={styles.figure} />
       </View>
     </View>
   );
@@ -66,5 +49,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   figure: {flexShrink: 1, alignItems: 'center'},
-  label: {fontSize: 10, letterSpacing: 0},
 });

@@ -3,20 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES} from '../../constants/enumerations';
 import {space} from '../../constants/theme';
-import {TOPIC_KEYS, demonstrate, gaitsFor, topicOf} from '../../core/guide';
-import {describeStep, movementName} from '../../core/routines';
+import {demonstrate, gaitsFor, topicOf} from '../../core/guide';
+import {describeStep} from '../../core/routines';
 import {useStrideLoop} from '../../hooks/useStrideLoop';
 import {AppText} from '../AppText';
 import {AboutStage} from './AboutStage';
 import {AboutText} from './AboutText';
 import {AidList} from './AidList';
 import {AidsStage} from './AidsStage';
-import {TopicStrip} from './TopicStrip';
 import {Choice} from './Choice';
 import {FaultText} from './FaultText';
 import {FaultsStage} from './FaultsStage';
 import {GuidePage} from './GuidePage';
 import {LoopButtons} from './LoopButtons';
+import {TopicStrip} from './TopicStrip';
+import {topicOptions} from './topicOptions';
 
 const SECTIONS = {
   about: {Stage: AboutStage, Words: AboutText},
@@ -55,10 +56,7 @@ export const LearnTab = ({
     <>
       <TopicStrip
         label={t('guide.movement')}
-        options={TOPIC_KEYS.map(value => ({
-          value,
-          label: movementName(value, null, t),
-        }))}
+        options={topicOptions(t)}
         value={key}
         onChange={next => onSubject({key: next, side})}
       />

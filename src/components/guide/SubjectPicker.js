@@ -1,13 +1,21 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {SIDES} from '../../constants/enumerations';
-import {TOPIC_KEYS} from '../../core/guide';
 import {movementName} from '../../core/routines';
 import {Chip} from '../Chip';
 import {ChipGroup} from '../ChipGroup';
 import {Sheet} from '../Sheet';
 import {Choice} from './Choice';
+import {topicOptions} from './topicOptions';
+
+// A bare Svg would shrink beside a long name.
+const Chevron = props => (
+  <View>
+    <ChevronDown {...props} />
+  </View>
+);
 
 /** Names one horse's movement and side, and opens a sheet to change them. */
 export const SubjectPicker = ({label, subject, onChange}) => {
@@ -23,7 +31,7 @@ export const SubjectPicker = ({label, subject, onChange}) => {
     <>
       <Chip
         role="button"
-        icon={ChevronDown}
+        icon={Chevron}
         label={t('common.labelled', {label, value: name})}
         text={name}
         onPress={() => setIsOpen(true)}
@@ -40,10 +48,7 @@ export const SubjectPicker = ({label, subject, onChange}) => {
           />
           <ChipGroup
             label={t('guide.movement')}
-            options={TOPIC_KEYS.map(value => ({
-              value,
-              label: movementName(value, null, t),
-            }))}
+            options={topicOptions(t)}
             value={key}
             onChange={next => choose({key: next})}
           />

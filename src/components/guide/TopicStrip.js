@@ -1,5 +1,6 @@
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {space, stageColours} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
@@ -7,25 +8,40 @@ import {Tappable} from '../Tappable';
 // Enough of the one before it to show that the strip scrolls.
 const LEAD_IN_PX = 72;
 
-/** One line of `options` that scrolls sideways, and opens with the chosen one in view. */
+/** One line of `options` that scrolls sideways, and brings the chosen one into view. */
 export const TopicStrip = ({label, options, value, onChange}) => {
   const strip = useRef(null);
-  const reveal = ({nativeEvent: {layout}}) =>
-    strip.current?.scrollTo({
-      x: Math.max(layout.x - LEAD_IN_PX, 0),
-      animated: false,
-    });
+  const leftsPx = useRef({});
+  const glides = !useReducedMotion();
+  const reveal = useCallback((chosen, animated) => {
+    if (chosen in leftsPx.current) {
+      const x = Math.max(leftsPx.current[chosen] - LEAD_IN_PX, 0);
+      strip.current?.scrollTo({x, animated});
+    }
+  }, []);
+  useEffect(() => reveal(value, glides), [reveal, value, glides]);
+  const measure = (each, {x, width}) => {
+    // A screen under another one measures nothing in a browser.
+    if (width) {
+      leftsPx.current[each] = x;
+      reveal(value, false);
+    }
+  };
+
   return (
     <ScrollView
       ref={strip}
       horizontal
+      onContentSizeChange={() => reveal(value, false)}
       style={styles.strip}
       showsHorizontalScrollIndicator={false}>
       <View role="radiogroup" aria-label={label} style={styles.topics}>
         {options.map(option => (
           <View
             key={option.value}
-            onLayout={event => option.value === value && reveal(event)}>
+            onLayout={({nativeEvent}) =>
+              measure(option.value, nativeEvent.layout)
+            }>
             <Tappable
               role="radio"
               label={option.label}

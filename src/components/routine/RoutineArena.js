@@ -7,7 +7,7 @@ import {
   describeStep,
   fitPicker,
   lyingHeightPx,
-  routinePicture,
+  routineLayers,
 } from '../../core/routines';
 import {useRoutine} from '../../hooks/useRoutine';
 import {useSize} from '../../hooks/useSize';
@@ -59,9 +59,9 @@ export const RoutineArena = ({
     return isPicker ? fitPicker(box) : fitArena({...box, horsePx: HORSE_PX});
   }, [arena, isPicker, lyingPx, measured, widthPx]);
 
-  const shapes = useMemo(
+  const layers = useMemo(
     () =>
-      layout && routinePicture({layout, steps, ride, index, ridesOn, isPicker}),
+      layout && routineLayers({layout, steps, ride, index, ridesOn, isPicker}),
     [layout, steps, ride, index, ridesOn, isPicker],
   );
 
@@ -84,7 +84,7 @@ export const RoutineArena = ({
       {layout && (
         <>
           <Drawing
-            shapes={shapes}
+            layers={layers}
             widthPx={layout.widthPx}
             heightPx={layout.heightPx}
             label={label}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 
 import {palettes} from '../../constants/stageTheme';
-import {arenaDiagram, fitArena, linesAround} from '../../core/drawing';
+import {arenaLayers, fitArena, linesAround} from '../../core/drawing';
 import {arenaScene} from '../../core/playback';
 import {Drawing} from '../arena';
 import {Ghosts} from './Ghosts';
@@ -42,7 +42,7 @@ export const ArenaView = memo(
     );
     const {projection, enlarge} = layout;
     const {from, via, to} = routine.steps[stepIndex];
-    const shapes = arenaDiagram({
+    const layers = arenaLayers({
       layout,
       palette: palettes.stage,
       lines: linesAround(ride, stepIndex, showsAhead),
@@ -55,7 +55,7 @@ export const ArenaView = memo(
       <View
         testID="arena-view"
         style={[styles.view, {width: widthPx, height: heightPx}]}>
-        <Drawing shapes={shapes} widthPx={widthPx} heightPx={heightPx} />
+        <Drawing layers={layers} widthPx={widthPx} heightPx={heightPx} />
         <Ghosts ride={ride} sec={sec} stepIndex={stepIndex} layout={layout} />
         <MovingHorse
           ride={ride}

@@ -26,6 +26,7 @@ export const CloseUp = memo(
     showsLine = true,
     showsLetter = true,
     repeatM,
+    salutes,
     overlay,
   }) => {
     const steady = useReducedMotion();
@@ -62,6 +63,7 @@ export const CloseUp = memo(
           sec={sec}
           scene={scene}
           pxPerM={camera.layout.projection.pxPerM}
+          salutes={salutes}
           detail="hooves">
           {overlay}
         </MovingHorse>

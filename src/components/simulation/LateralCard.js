@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
-import {lateralFigures} from '../../core/playback';
 import {useSampled} from '../../hooks/useSampled';
-import {AppText} from '../AppText';
 import {HeadOn} from './HeadOn';
+import {SmallFigures, SmallLabel} from './SmallFigures';
 
 /** Angle, bend and tracks as measured from the pose, over a head-on view of the legs. */
 export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
@@ -33,8 +32,8 @@ export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   if (!measured) {
     return null;
   }
-  const {key, side, ...measures} = JSON.parse(measured);
-  const figures = lateralFigures({side, ...measures}, t);
+  const measures = JSON.parse(measured);
+  const {key, side} = measures;
   const {leftPx, widthPx, headOnPx, isFlat} = box;
   return (
     <View
@@ -44,26 +43,14 @@ export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
         {left: leftPx, width: widthPx},
       ]}>
       <View style={isFlat ? styles.lines : styles.stack}>
-        {Object.entries(figures).map(([name, value]) => (
-          <View key={name} accessible style={isFlat && styles.line}>
-            <AppText variant="label" numberOfLines={1} style={styles.label}>
-              {t(`simulation.${name}`)}
-            </AppText>
-            <AppText
-              variant={isFlat ? 'control' : 'strong'}
-              numberOfLines={1}
-              testID={`lateral-${name}`}>
-              {value}
-            </AppText>
-          </View>
-        ))}
+        <SmallFigures
+          measures={measures}
+          variant={isFlat ? 'control' : 'strong'}
+          style={isFlat && styles.line}
+        />
       </View>
       <View accessible role="img" aria-label={t('simulation.headOn')}>
-        {!isFlat && (
-          <AppText variant="label" numberOfLines={1} style={styles.label}>
-            {t('simulation.headOn')}
-          </AppText>
-        )}
+        {!isFlat && <SmallLabel>{t('simulation.headOn')}</SmallLabel>}
         <HeadOn
           {...{ride, sec, side, gait}}
           lateralKey={key}
@@ -92,5 +79,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  label: {flexShrink: 1, fontSize: 10, letterSpacing: 0.3},
 });

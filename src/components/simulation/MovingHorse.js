@@ -9,6 +9,7 @@ import {
   horseLayers,
 } from '../../core/drawing';
 import {poseAt} from '../../core/dressage';
+import {saluteAt} from '../../core/playback';
 import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {useSampled} from '../../hooks/useSampled';
 import {MovingLayers} from './MovingLayers';
@@ -17,21 +18,26 @@ import {MovingView} from './MovingView';
 const palette = palettes.stage;
 // The horse travels, and its hooves are placed, on every frame. Its outline changes far less.
 const BODY_REDRAWS_PER_SEC = 30;
+const NO_SALUTES = [];
 
 /** The horse of a scene from `core/playback`, in the colour of its gait. */
 export const MovingHorse = memo(
-  ({ride, sec, scene, pxPerM, detail, children}) => {
+  ({ride, sec, scene, pxPerM, detail, salutes = NO_SALUTES, children}) => {
+    const salute = useSampled(() => {
+      'worklet';
+      return saluteAt(salutes, sec.value);
+    });
     const bodySec = useCoarseSec(sec, BODY_REDRAWS_PER_SEC);
     const body = useDerivedValue(() =>
-      drawHorse(poseAt(ride, bodySec.value), detail),
+      drawHorse(poseAt(ride, bodySec.value), detail, salute),
     );
     const gait = useSampled(() => {
       'worklet';
       return scene.value.gait;
     });
     const layers = useMemo(
-      () => horseLayers({coat: palette.gait[gait], palette, detail}),
-      [gait, detail],
+      () => horseLayers({coat: palette.gait[gait], palette, detail, salute}),
+      [gait, detail, salute],
     );
     const fading = useAnimatedStyle(() => ({opacity: scene.value.opacity}));
     const pxPerMm = pxPerM / MM_PER_M;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -23,29 +23,34 @@ export const Player = ({routine, ride, startStepIndex}) => {
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const playback = usePlayback(ride, startStepIndex);
+  const {controls, speed, mode, playing, ended, waiting} = playback;
   const [view, setView] = useState('arena');
   const [seenFrom, setSeenFrom] = useState('A');
   const [isListOpen, setIsListOpen] = useState(false);
   const isLandscape = width > height;
   const isWide = isLandscape || width >= TABLET_PX;
   const isLow = isLandscape && height < LOW_PX;
-  const turn = () => setSeenFrom(seenFrom === 'A' ? 'C' : 'A');
+  const turn = useCallback(
+    () => setSeenFrom(end => (end === 'A' ? 'C' : 'A')),
+    [],
+  );
+  const openList = useCallback(() => setIsListOpen(true), []);
 
   useKeys({
-    ' ': playback.togglePlay,
-    k: playback.togglePlay,
-    arrowleft: playback.previousStep,
-    arrowright: playback.nextStep,
-    ',': playback.previousFootfall,
-    '.': playback.nextFootfall,
+    ' ': controls.togglePlay,
+    k: controls.togglePlay,
+    arrowleft: controls.previousStep,
+    arrowright: controls.nextStep,
+    ',': controls.previousFootfall,
+    '.': controls.nextFootfall,
     ...Object.fromEntries(
-      SPEEDS.map((speed, index) => [index + 1, () => playback.setSpeed(speed)]),
+      SPEEDS.map((each, index) => [index + 1, () => controls.setSpeed(each)]),
     ),
-    l: () => playback.toggleMode('loop'),
-    r: () => playback.toggleMode('rehearse'),
+    l: () => controls.toggleMode('loop'),
+    r: () => controls.toggleMode('rehearse'),
     t: turn,
     v: () => setView(view === 'arena' ? 'closeUp' : 'arena'),
-    0: () => playback.jumpTo(0),
+    0: () => controls.jumpTo(0),
   });
 
   const shown = {routine, ride, playback};
@@ -75,7 +80,7 @@ export const Player = ({routine, ride, startStepIndex}) => {
           <View style={styles.fill}>
             <MovementList
               {...shown}
-              onChoose={playback.jumpTo}
+              onChoose={controls.jumpTo}
               style={[StyleSheet.absoluteFill, !isLow && styles.list]}
             />
           </View>
@@ -88,10 +93,14 @@ export const Player = ({routine, ride, startStepIndex}) => {
           ]}>
           <Caption {...shown} />
           <ScrubBar {...shown} />
-          <Transport playback={playback} compact={isLow} />
+          <Transport
+            {...{controls, speed, mode, playing, ended, waiting}}
+            compact={isLow}
+          />
           <Tools
-            playback={playback}
-            onOpenList={isWide ? null : () => setIsListOpen(true)}
+            controls={controls}
+            isRehearsing={mode === 'rehearse'}
+            onOpenList={isWide ? null : openList}
           />
         </View>
       </View>
@@ -105,7 +114,7 @@ export const Player = ({routine, ride, startStepIndex}) => {
             {...shown}
             follows={false}
             onChoose={index => {
-              playback.jumpTo(index);
+              controls.jumpTo(index);
               setIsListOpen(false);
             }}
           />

@@ -1,23 +1,31 @@
 import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
 import {useSize} from '../../hooks/useSize';
 import {AppText} from '../AppText';
 import {TimeGone} from './TimeGone';
-import {Timeline} from './Timeline';
+import {THUMB_PX, Timeline} from './Timeline';
 
 // The unseen thumb need only stay under the drawn one, and each move of it is a render.
 const SLIDER_STOPS = 50;
+// Left to itself, Android's slider has 128 positions, and the horse would jump between them.
+const ANDROID_POSITIONS = 1000;
+// How far inside its box each slider's travel begins.
+const SLIDER_INSET_PX = Platform.select({
+  ios: 0,
+  android: 16,
+  web: THUMB_PX / 2,
+});
 
 /** The slider takes the touches unseen; the timeline under it moves without React. */
 export const ScrubBar = ({routine, ride, playback}) => {
   const {t} = useTranslation();
   const [size, onLayout] = useSize();
-  const {sec, playing, mode} = playback;
+  const {sec, playing, mode, controls} = playback;
   const shownSec = useShownSec(
     sec,
     playing,
@@ -51,16 +59,19 @@ export const ScrubBar = ({routine, ride, playback}) => {
           aria-valuenow={Math.floor(shownSec)}
           aria-valuetext={valueText}
           tapToSeek
+          step={
+            Platform.OS === 'android' ? ride.totalSec / ANDROID_POSITIONS : 0
+          }
           maximumValue={ride.totalSec}
           value={grabbedSec ?? shownSec}
           onSlidingStart={() => {
             setGrabbedSec(shownSec);
-            playback.startScrub();
+            controls.startScrub();
           }}
-          onValueChange={playback.scrubTo}
+          onValueChange={controls.scrubTo}
           onSlidingComplete={toSec => {
             setGrabbedSec(null);
-            playback.endScrub(toSec);
+            controls.endScrub(toSec);
           }}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
@@ -79,6 +90,11 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   // Left to itself, a browser reads a long drag to the right as "back".
   bar: {flex: 1, height: TOUCH_PX, touchAction: 'none'},
-  slider: {height: TOUCH_PX},
+  slider: {
+    height: TOUCH_PX,
+    marginHorizontal: THUMB_PX / 2 - SLIDER_INSET_PX,
+    // A clear thumb keeps its shadow on iOS, and a view fainter than 0.01 takes no touches.
+    opacity: 0.02,
+  },
   clock: {fontVariant: ['tabular-nums']},
 });

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from '../../constants/theme';
-import {stageLayout} from '../../core/playback';
+import {salutesOf, stageLayout} from '../../core/playback';
 import {useSize} from '../../hooks/useSize';
 import {ArenaView} from './ArenaView';
 import {CloseUp} from './CloseUp';
@@ -15,6 +15,7 @@ export const Stage = ({routine, ride, playback, view, seenFrom}) => {
     () => (size ? stageLayout(ride, view, size) : {}),
     [ride, view, size],
   );
+  const salutes = useMemo(() => salutesOf(routine, ride), [routine, ride]);
   const {sec, playing, stepIndex, mode} = playback;
   const showsAhead = mode !== 'rehearse';
   return (
@@ -33,7 +34,7 @@ export const Stage = ({routine, ride, playback, view, seenFrom}) => {
           testID="close-up"
           style={[styles.layer, styles.framed, {left: closeUp.leftPx}]}>
           <CloseUp
-            {...{ride, sec, seenFrom}}
+            {...{ride, sec, seenFrom, salutes}}
             widthPx={closeUp.widthPx}
             heightPx={closeUp.heightPx}
             covered={closeUp.covered}

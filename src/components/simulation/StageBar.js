@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Eye from 'lucide-react-native/icons/eye';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
@@ -14,54 +15,56 @@ import {Shortcuts} from './Shortcuts';
 const VIEWS = ['arena', 'closeUp'];
 
 /** Back, the choice of view (or the title, where both are shown) and the end it is seen from. */
-export const StageBar = ({title, view, onView, seenFrom, onTurn, upright}) => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <View style={[styles.bar, upright ? styles.upright : styles.across]}>
-      <IconButton
-        icon={ChevronLeft}
-        label={t('common.back')}
-        onPress={navigation.goBack}
-      />
-      {view && (
-        <SegmentedControl
-          hideLabel
-          label={t('simulation.view')}
-          options={VIEWS.map(value => ({
-            value,
-            label: t(`simulation.${value}`),
-          }))}
-          value={view}
-          onChange={onView}
-          style={styles.views}
+export const StageBar = memo(
+  ({title, view, onView, seenFrom, onTurn, upright}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    return (
+      <View style={[styles.bar, upright ? styles.upright : styles.across]}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={navigation.goBack}
         />
-      )}
-      {!view && !upright && (
-        <>
-          <AppText
-            variant="heading"
-            role="heading"
-            aria-level={1}
-            numberOfLines={1}
-            style={styles.title}>
-            {title}
-          </AppText>
-          {hasKeyboard() && <Shortcuts />}
-        </>
-      )}
-      <Tappable
-        label={t(
-          seenFrom === 'A' ? 'simulation.seeFromC' : 'simulation.seeFromA',
+        {view && (
+          <SegmentedControl
+            hideLabel
+            label={t('simulation.view')}
+            options={VIEWS.map(value => ({
+              value,
+              label: t(`simulation.${value}`),
+            }))}
+            value={view}
+            onChange={onView}
+            style={styles.views}
+          />
         )}
-        onPress={onTurn}
-        style={[styles.turn, !upright && styles.turnAcross]}>
-        <Eye size={16} color={stageColours.ink} aria-hidden />
-        <AppText variant="control">{seenFrom}</AppText>
-      </Tappable>
-    </View>
-  );
-};
+        {!view && !upright && (
+          <>
+            <AppText
+              variant="heading"
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+              style={styles.title}>
+              {title}
+            </AppText>
+            {hasKeyboard() && <Shortcuts />}
+          </>
+        )}
+        <Tappable
+          label={t(
+            seenFrom === 'A' ? 'simulation.seeFromC' : 'simulation.seeFromA',
+          )}
+          onPress={onTurn}
+          style={[styles.turn, !upright && styles.turnAcross]}>
+          <Eye size={16} color={stageColours.ink} aria-hidden />
+          <AppText variant="control">{seenFrom}</AppText>
+        </Tappable>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   bar: {alignItems: 'center', justifyContent: 'space-between', gap: space.sm},

@@ -7,7 +7,7 @@ import {timelineMarks} from '../../core/playback';
 import {Drawing} from '../arena';
 import {MovingView} from './MovingView';
 
-const THUMB_PX = 20;
+export const THUMB_PX = 20;
 const TRACK_PX = 10;
 const MIDDLE_PX = TOUCH_PX / 2;
 

@@ -2,13 +2,14 @@ import Brain from 'lucide-react-native/icons/brain';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
 
-export const Tools = ({playback, onOpenList}) => {
+export const Tools = memo(({controls, isRehearsing, onOpenList}) => {
   const {t} = useTranslation();
   const tools = [
     onOpenList && {name: 'movements', icon: ListOrdered, onPress: onOpenList},
@@ -16,20 +17,20 @@ export const Tools = ({playback, onOpenList}) => {
       name: 'previousFootfall',
       text: 'footfall',
       icon: StepBack,
-      onPress: playback.previousFootfall,
+      onPress: controls.previousFootfall,
     },
     {
       name: 'nextFootfall',
       text: 'footfall',
       icon: StepForward,
-      onPress: playback.nextFootfall,
+      onPress: controls.nextFootfall,
     },
     {
       name: 'rehearse',
       icon: Brain,
       role: 'switch',
-      isOn: playback.mode === 'rehearse',
-      onPress: () => playback.toggleMode('rehearse'),
+      isOn: isRehearsing,
+      onPress: () => controls.toggleMode('rehearse'),
     },
   ].filter(Boolean);
   return (
@@ -57,7 +58,7 @@ export const Tools = ({playback, onOpenList}) => {
       ))}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', marginTop: space.xs, marginHorizontal: -space.md},

@@ -4,6 +4,7 @@ import Repeat1 from 'lucide-react-native/icons/repeat-1';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
@@ -21,10 +22,10 @@ const mainAction = ({playing, ended, waiting, mode}) => {
   return {icon: Play, name: waiting ? 'reveal' : 'play'};
 };
 
-export const Transport = ({playback, compact}) => {
+export const Transport = memo(({controls, speed, compact, ...state}) => {
   const {t} = useTranslation();
-  const {speed, mode} = playback;
-  const {icon, name} = mainAction(playback);
+  const {mode} = state;
+  const {icon, name} = mainAction(state);
   const times = t('simulation.times', {value: speed});
   const nextSpeed = SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length];
   return (
@@ -34,26 +35,26 @@ export const Transport = ({playback, compact}) => {
         label={t('simulation.speed', {speed: times})}
         text={times}
         selected={speed !== 1}
-        onPress={() => playback.setSpeed(nextSpeed)}
+        onPress={() => controls.setSpeed(nextSpeed)}
         style={styles.speed}
       />
       <View style={styles.middle}>
         <IconButton
           icon={SkipBack}
           label={t('simulation.previous')}
-          onPress={playback.previousStep}
+          onPress={controls.previousStep}
         />
         <IconButton
           icon={icon}
           variant="primary"
           sizePx={compact ? 48 : 60}
           label={t(`simulation.${name}`)}
-          onPress={playback.togglePlay}
+          onPress={controls.togglePlay}
         />
         <IconButton
           icon={SkipForward}
           label={t('simulation.next')}
-          onPress={playback.nextStep}
+          onPress={controls.nextStep}
         />
       </View>
       <IconButton
@@ -62,11 +63,11 @@ export const Transport = ({playback, compact}) => {
         aria-checked={mode === 'loop'}
         variant={mode === 'loop' ? 'primary' : 'grey'}
         label={t('simulation.loop')}
-        onPress={() => playback.toggleMode('loop')}
+        onPress={() => controls.toggleMode('loop')}
       />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -3,3 +3,4 @@ export {CloseUp} from './CloseUp';
 export {HeadOn} from './HeadOn';
 export {HoofLegend} from './HoofLegend';
 export {Player} from './Player';
+export {SmallFigures} from './SmallFigures';

@@ -34,22 +34,28 @@ export const lineShape = (
   strokeOpacity: opacity,
 });
 
-/** A still picture of an arena with ridden `lines` and `horses`, each {pose, opacity}. */
-export function arenaDiagram({
+/**
+ * A still picture of an arena with ridden `lines` and `horses`, each {pose, opacity}. It comes as
+ * layers that keep their places, so that a screen need redraw only those that changed.
+ */
+export function arenaLayers({
   layout,
   palette,
   lines = [],
   horses = [],
   activePoints,
+  hasLetters = true,
 }) {
   const {projection, enlarge} = layout;
   return [
-    ...groundShapes(layout, palette),
-    ...lines
+    groundShapes(layout, palette),
+    lines
       .filter(line => line.points.length > 1)
       .map(line => lineShape(projection, palette, line)),
-    ...letterShapes(layout, palette, activePoints),
-    ...horses.map(({pose, opacity}) =>
+    ...(hasLetters ? letterShapes(layout, palette, activePoints) : []).map(
+      letter => [letter],
+    ),
+    horses.map(({pose, opacity}) =>
       horseShape(pose, {
         projection,
         palette,
@@ -60,3 +66,6 @@ export function arenaDiagram({
     ),
   ];
 }
+
+/** The same picture as one list of shapes. */
+export const arenaDiagram = picture => arenaLayers(picture).flat();

@@ -1,5 +1,12 @@
 import {ARENA_WIDTH_M, CENTRE_X} from '../dressage/arena';
-import {RAD_PER_DEG, bearingDeg, leftOfM, mix} from '../dressage/geometry';
+import {
+  RAD_PER_DEG,
+  bearingDeg,
+  leftOfM,
+  limit,
+  mix,
+  wrapDeg,
+} from '../dressage/geometry';
 import {HOOVES} from '../dressage/horse';
 import {roundedOutline} from './paths';
 import {LEG_ROOT_MM, MM_PER_M} from './skeleton';
@@ -22,6 +29,12 @@ const LIFT_MM = {F: 260, H: 170};
 const NECK_MM = 750;
 const BOARDS_MM = 700;
 const NEAR_BOARDS_M = 1.6;
+// A pair of legs begins to cross, and crosses fully, at these angles to the line of travel.
+const CROSSES_DEG = {from: 16, fully: 20.5};
+const CROSSED_BY_MM = 130;
+// At life size the sideways stride of a shallow half-pass would be a pixel or two.
+const SIDEWAYS_GAIN = 1.6;
+const MOST_ASIDE_MM = 620;
 
 /** `centreAt(height)` gives the middle of the shape at each height, so that it can lean. */
 function upright(rows, centreAt) {
@@ -50,9 +63,28 @@ function groundPath(pose, viewDeg) {
   return `${ground}M${side * BOARDS_MM} 10v-480m${side * -16} 0v480`;
 }
 
+/** How far a leg crosses its partner, from 0 to 1. It is the one on the side the horse leaves. */
+function crossingShare({hips, shoulders, travelDeg, gait}, key) {
+  'worklet';
+  if (gait === 'canter') {
+    return 0;
+  }
+  const offLine = deg => wrapDeg(deg - travelDeg) * (key[0] === 'L' ? 1 : -1);
+  const angleDeg =
+    key[1] === 'F'
+      ? Math.max(
+          offLine(shoulders.headingDeg),
+          offLine(bearingDeg(hips, shoulders)),
+        )
+      : offLine(hips.headingDeg);
+  const {from, fully} = CROSSES_DEG;
+  return limit((angleDeg - from) / (fully - from), 0, 1);
+}
+
 /**
- * Seen along the line of travel the hooves stand on their tracks. Seen `facingHorse`, as from C
- * in a half-pass, the legs swing sideways and cross.
+ * Seen along the line of travel, each hoof lands on its own track, and a crossing leg swings
+ * over its partner while it is in the air. Seen `facingHorse`, as from C in a half-pass, all
+ * four stride sideways.
  */
 export function drawHeadOn(pose, facingHorse) {
   'worklet';
@@ -77,13 +109,20 @@ export function drawHeadOn(pose, facingHorse) {
     head: upright(SHAPES.head, at(headX)),
     blaze: upright(SHAPES.blaze, at(headX + Math.sin(neckTurn) * 50)),
   };
+  const gain = pose.gait === 'canter' ? 1 : SIDEWAYS_GAIN;
   for (let index = 0; index < HOOVES.length; index++) {
     const key = HOOVES[index];
     const end = key[1] === 'F' ? shoulders : hips;
     const asideMm = key[0] === 'L' ? LEG_ROOT_MM : -LEG_ROOT_MM;
     const rootX = across(end) + asideMm * Math.cos(turnOf(end.headingDeg));
-    const hoofX = across(hooves[key]);
-    const liftMm = hooves[key].lift * LIFT_MM[key[1]];
+    const {lift} = hooves[key];
+    const trackX = across(hooves[key]);
+    const partnerX = across(hooves[(key[0] === 'L' ? 'R' : 'L') + key[1]]);
+    const crossedX = partnerX - Math.sign(asideMm) * CROSSED_BY_MM;
+    const hoofX = facingHorse
+      ? limit(mix(rootX, trackX, gain), -MOST_ASIDE_MM, MOST_ASIDE_MM)
+      : mix(trackX, crossedX, lift * crossingShare(pose, key));
+    const liftMm = lift * LIFT_MM[key[1]];
     paths[key] = upright(SHAPES.leg, height => ({
       x: mix(hoofX, rootX, height / LEG_TOP_MM),
       y: -mix(liftMm, LEG_TOP_MM, height / LEG_TOP_MM),

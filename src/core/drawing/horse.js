@@ -18,13 +18,14 @@ import {MM_PER_M, beside, horsePlace, horseSkeleton, joint} from './skeleton';
 /** The box, in the drawing's millimetres, that holds any pose. The saddle is its centre. */
 export const HORSE_BOX_MM = {x: -1250, y: -2150, width: 2500, height: 4300};
 
-function reinsPath(skeleton, headLength) {
+function reinsPath(skeleton, headLength, salute) {
   'worklet';
   const rider = joint(0, 0, skeleton.shoulders.turn);
   const slackMm = 130 + Math.max(0, skeleton.stretch) * 100;
   let d = '';
   for (let left = -1; left <= 1; left += 2) {
-    const hand = beside(rider, HAND_MM.ahead, HAND_MM.aside * left);
+    const inHand = salute ? 1 : left;
+    const hand = beside(rider, HAND_MM.ahead, HAND_MM.aside * inHand);
     const neck = beside(skeleton.neck[1], 0, slackMm * left);
     const jowl = beside(skeleton.poll, 60, (slackMm + 45) * left);
     const bit = beside(
@@ -50,9 +51,9 @@ export function drawLegs(pose) {
 
 /**
  * The outlines that bend with the pose, and the placing of the rigid parts. A plain horse has
- * its legs here; any other takes them from `drawLegs`.
+ * its legs here; any other takes them from `drawLegs`. In a `salute` the left hand has both reins.
  */
-export function drawHorse(pose, detail) {
+export function drawHorse(pose, detail, salute) {
   'worklet';
   const skeleton = horseSkeleton(pose);
   const {poll, shoulders, stretch} = skeleton;
@@ -63,7 +64,7 @@ export function drawHorse(pose, detail) {
     paths.legs = legsPath(skeleton);
   } else {
     paths.sheen = sheenPath(skeleton);
-    paths.reins = reinsPath(skeleton, headLength);
+    paths.reins = reinsPath(skeleton, headLength, salute);
   }
   return {
     paths,
@@ -91,8 +92,9 @@ export function placeHorse(pose, projection) {
  * The horse from the ground up. A layer is a changing outline (`path` names it, `paint` colours
  * it) or fixed `shapes`, which move as one if `part` names their placing.
  * `detail` is 'plain' for a small horse, 'full', or 'hooves' to show them through the body.
+ * `salute` is how far the rider's right arm has dropped, from 0 to 1.
  */
-export function horseLayers({coat, palette, detail}) {
+export function horseLayers({coat, palette, detail, salute = 0}) {
   const legs = {path: 'legs', paint: {fill: coat, fillOpacity: 0.72}};
   const body = {path: 'body', paint: {fill: coat}};
   const hair = {path: 'hair', paint: {fill: palette.hair}};
@@ -123,7 +125,7 @@ export function horseLayers({coat, palette, detail}) {
     hair,
     {part: 'head', shapes: headShapes(coat, palette)},
     {shapes: seatShapes(palette)},
-    {part: 'rider', shapes: riderShapes(palette)},
+    {part: 'rider', shapes: riderShapes(palette, salute)},
     ...(detail === 'hooves' ? HOOVES : []).map(key => ({
       path: key,
       isLeg: true,

@@ -1,3 +1,4 @@
+import {mix} from '../dressage/geometry';
 import {roundedOutline} from './paths';
 
 // The rigid parts, in millimetres with the nose up. Each is given as its right half; a third
@@ -36,12 +37,33 @@ const SEAT = {
 // prettier-ignore
 const RIDER = {
   jacket: whole([[0, -75], [120, -80], [212, -58], [230, 28], [182, 100], [100, 128], [0, 134]]),
-  arms: both([[140, 20], [222, 30], [226, -100], [188, -195], [92, -372, true], [40, -348, true], [118, -185], [140, -100]]),
-  gloves: both([[30, -350], [28, -425], [84, -438], [104, -366]]),
   peak: whole([[92, -70], [80, -160], [30, -182]]),
   helmet: whole([[42, -132], [100, -78], [104, 30], [52, 92]]),
   helmetSheen: whole([[30, -112], [62, -72], [56, -20], [20, -8]]),
 };
+
+// prettier-ignore
+const ARM = {
+  holding: [[140, 20], [222, 30], [226, -100], [188, -195], [92, -372, true], [40, -348, true], [118, -185], [140, -100]],
+  dropped: [[150, -40], [222, -66], [290, -5], [335, 65], [376, 150, true], [320, 180, true], [262, 118], [190, 90]],
+};
+// prettier-ignore
+const GLOVE = {
+  holding: [[30, -350], [28, -425], [84, -438], [104, -366]],
+  dropped: [[306, 174], [346, 258], [424, 222], [382, 134]],
+};
+const NOD_MM = 70;
+
+/** The left hand keeps the reins while the right one drops by the share `salute`. */
+const saluting = ({holding, dropped}, salute) =>
+  roundedOutline(toPoints(holding, -1)) +
+  roundedOutline(
+    holding.map(([x, y, sharp], index) => ({
+      x: mix(x, dropped[index][0], salute),
+      y: mix(y, dropped[index][1], salute),
+      sharp,
+    })),
+  );
 
 const path = (d, fill, more) => ({type: 'path', d, fill, ...more});
 const edge = palette => ({
@@ -68,14 +90,24 @@ export const seatShapes = palette => [
   path(SEAT.thighs, palette.breeches),
 ];
 
-export const riderShapes = palette => [
-  path(RIDER.gloves, palette.marking),
-  path(RIDER.arms, palette.jacket),
-  path(RIDER.jacket, palette.jacket),
-  path(RIDER.peak, palette.leather),
-  path(RIDER.helmet, palette.helmet),
-  path(RIDER.helmetSheen, palette.sheen, {fillOpacity: 0.2}),
-];
+export const riderShapes = (palette, salute) => {
+  const nod = salute ? {transform: `translate(0 ${-NOD_MM * salute})`} : {};
+  return [
+    path(saluting(GLOVE, salute), palette.marking),
+    // Against the dark footing a dropped sleeve needs an edge.
+    path(
+      saluting(ARM, salute),
+      palette.jacket,
+      salute
+        ? {stroke: palette.pad, strokeWidth: 10, strokeOpacity: salute}
+        : {},
+    ),
+    path(RIDER.jacket, palette.jacket),
+    path(RIDER.peak, palette.leather, nod),
+    path(RIDER.helmet, palette.helmet, nod),
+    path(RIDER.helmetSheen, palette.sheen, {fillOpacity: 0.2, ...nod}),
+  ];
+};
 
 // At the size of a fingernail the tack would only hide the bend.
 export const plainHeadShapes = (coat, rim) => [

@@ -4,7 +4,7 @@
 //   {type: 'group', shapes, ...attributes}
 // Attributes are SVG's own, in camel case as react-native-svg takes them.
 export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
-export {arenaDiagram, gaitStroke, lineShape} from './diagram';
+export {arenaDiagram, arenaLayers, gaitStroke, lineShape} from './diagram';
 export {
   HORSE_BOX_MM,
   drawHorse,
@@ -18,4 +18,10 @@ export {createProjection, project, rescale, rotationDeg} from './projection';
 export {HOOVES} from '../dressage/horse';
 export {MM_PER_M} from './skeleton';
 export {HEAD_ON_BOX_MM, drawHeadOn, headOnLayers} from './headOn';
-export {closeUpLineShapes, ghostPoses, linesAround, printPaths} from './traces';
+export {
+  closeUpLineShapes,
+  ghostPoses,
+  linesAround,
+  printPaths,
+  stepLine,
+} from './traces';

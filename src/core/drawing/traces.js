@@ -68,7 +68,8 @@ function hoofLineShapes(ride, stepIndex, {projection, palette, repeatM}) {
   });
 }
 
-const stepLine = (ride, index, look) =>
+/** A step's ridden line for a diagram, in a list that is empty if there is no such step. */
+export const stepLine = (ride, index, look) =>
   ride.steps[index]
     ? [
         {

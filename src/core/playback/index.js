@@ -14,5 +14,6 @@ export {
   closeUpCamera,
   closeUpScene,
 } from './scenes';
+export {saluteAt, salutesOf} from './salute';
 export {stageLayout} from './stageLayout';
 export {lateralFigures} from './lateralFigures';

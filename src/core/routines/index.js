@@ -31,7 +31,7 @@ export {
   slotsOf,
   withPoint,
 } from './offers';
-export {positionPicture, routinePicture} from './pictures';
+export {positionPicture, routineLayers, routinePicture} from './pictures';
 export {describeProblem} from './problemWording';
 export {
   countedBy,

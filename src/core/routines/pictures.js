@@ -1,10 +1,11 @@
 import {palettes} from '../../constants/stageTheme';
 import {
-  arenaDiagram,
+  arenaLayers,
   createProjection,
   ghostPoses,
   horseShape,
   linePath,
+  stepLine,
 } from '../drawing';
 import {planRide, pointNamesOf, poseAt, riddenLine} from '../dressage';
 
@@ -13,11 +14,6 @@ const palette = palettes.page;
 const OVERVIEW_STEPS = 60;
 const JUST_BEFORE_SEC = 0.5;
 const GHOST_EVERY_M = 9;
-
-const lineOf = (ride, index, look) =>
-  ride.steps[index]
-    ? [{points: riddenLine(ride, index), gait: ride.steps[index].gait, ...look}]
-    : [];
 
 const FAINT = {widthPx: 1.5, opacity: 0.4};
 const BOLD = {widthPx: 2.5};
@@ -34,40 +30,35 @@ function horsesOn(ride, index, atEnd) {
 }
 
 /**
- * The arena with one step between its fainter neighbours. With `ridesOn` the
- * horse has ridden that step and waits for the next. No index gives an overview.
+ * The layers of the arena with one step between its fainter neighbours. With
+ * `ridesOn` the horse has ridden that step and waits for the next. No index gives an overview.
  */
-export function routinePicture({
-  layout,
-  steps,
-  ride,
-  index,
-  ridesOn,
-  isPicker,
-}) {
+export function routineLayers({layout, steps, ride, index, ridesOn, isPicker}) {
   if (index === null) {
     const lines = steps
       .slice(0, OVERVIEW_STEPS)
       .flatMap((step, each) =>
-        lineOf(ride, each, {widthPx: 1.5, opacity: 0.7}),
+        stepLine(ride, each, {widthPx: 1.5, opacity: 0.7}),
       );
-    return arenaDiagram({layout, palette, lines});
+    return arenaLayers({layout, palette, lines, hasLetters: !isPicker});
   }
   const names = steps[index] ? pointNamesOf(steps[index]) : [];
-  const shapes = arenaDiagram({
+  return arenaLayers({
     layout,
     palette,
     lines: [
-      ...lineOf(ride, index - 1, FAINT),
-      ...(ridesOn ? [] : lineOf(ride, index + 1, FAINT)),
-      ...lineOf(ride, index, ridesOn ? FAINT : BOLD),
+      ...stepLine(ride, index - 1, FAINT),
+      ...(ridesOn ? [] : stepLine(ride, index + 1, FAINT)),
+      ...stepLine(ride, index, ridesOn ? FAINT : BOLD),
     ],
     horses: horsesOn(ride, index, ridesOn),
     activePoints: ridesOn ? names.slice(-1) : names,
+    // A picker's letters are its buttons.
+    hasLetters: !isPicker,
   });
-  // A picker's letters are its buttons.
-  return isPicker ? shapes.filter(({type}) => type !== 'text') : shapes;
 }
+
+export const routinePicture = picture => routineLayers(picture).flat();
 
 // Each is ridden up the picture on the left rein, the wall on its right.
 const SHOWN_ON = {'half-pass': 'FX', 'leg-yield': 'FX', 'zig-zag': 'DG'};

@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {CHANGES, POSITIONS, SIDES} from '../../../constants/enumerations';
 import {LIMITS} from '../../../constants/limits';
-import {colours, space} from '../../../constants/theme';
+import {colours} from '../../../constants/theme';
 import {fieldOf, movementOf} from '../../../core/dressage';
 import {describeStep, withGait} from '../../../core/routines';
 import {formatClock} from '../../../core/typedValues';
 import {useLatest} from '../../../hooks/useLatest';
-import {AppText} from '../../AppText';
 import {ChipGroup} from '../../ChipGroup';
 import {NumberField} from '../../NumberField';
 import {Sheet} from '../../Sheet';
 import {TextField} from '../../TextField';
 import {TimeField} from '../../TimeField';
+import {NamedRow} from './NamedRow';
 import {Stepper} from './Stepper';
 
 /** The fields that few steps need, and all that is typed. */
@@ -64,7 +63,7 @@ export const MoreOptionsSheet = ({step, planned, onChange, onClose}) => {
       {chips(
         'position',
         POSITIONS.filter(key => movementOf(key).paces[gait]),
-        key => t(`movements.${key}`),
+        key => t(`step.position.${key}`),
         'routine.noPosition',
         position => onChange(withGait({...step, position}, gait)),
       )}
@@ -80,17 +79,14 @@ export const MoreOptionsSheet = ({step, planned, onChange, onClose}) => {
       {metres('circleDiameterM')}
       {metres('depthM')}
       {ends !== 'spot' && (
-        <View style={styles.line}>
-          <AppText variant="label" style={styles.name}>
-            {t('routine.repeats')}
-          </AppText>
+        <NamedRow label={t('routine.repeats')}>
           <Stepper
             label={t('routine.repeats')}
             range={LIMITS.repeats}
             value={step.repeats}
             onChange={set('repeats')}
           />
-        </View>
+        </NamedRow>
       )}
       <TimeField
         optional
@@ -106,8 +102,3 @@ export const MoreOptionsSheet = ({step, planned, onChange, onClose}) => {
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  name: {flex: 1},
-});

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {LIMITS} from '../../../constants/limits';
-import {space} from '../../../constants/theme';
 import {fieldOf, gaitOf, variantOf} from '../../../core/dressage';
 import {
   countRange,
@@ -12,20 +11,11 @@ import {
   pacesOf,
   withGait,
 } from '../../../core/routines';
-import {AppText} from '../../AppText';
 import {SegmentedControl} from '../../SegmentedControl';
+import {NamedRow} from './NamedRow';
 import {Stepper} from './Stepper';
 
 const SIZE_FIELDS = ['circleDiameterM', 'depthM'];
-
-const Named = ({label, children}) => (
-  <View style={styles.line}>
-    <AppText variant="label" style={styles.name}>
-      {label}
-    </AppText>
-    {children}
-  </View>
-);
 
 /** The usual fields of this movement, none of which needs typing. */
 export const StepOptions = ({step, planned, place, onChange}) => {
@@ -48,20 +38,20 @@ export const StepOptions = ({step, planned, place, onChange}) => {
     );
   const namedChoice = (label, values, ...rest) =>
     values.length > 1 && (
-      <Named key={label} label={label}>
+      <NamedRow key={label} label={label}>
         {choice(label, values, ...rest, styles.control)}
-      </Named>
+      </NamedRow>
     );
   const counter = (name, label, range) =>
     fieldOf(step, name) !== null && (
-      <Named label={label}>
+      <NamedRow label={label}>
         <Stepper
           label={label}
           range={range}
           value={fieldOf(step, name)}
           onChange={set(name)}
         />
-      </Named>
+      </NamedRow>
     );
 
   return (
@@ -108,14 +98,5 @@ export const StepOptions = ({step, planned, place, onChange}) => {
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
-  name: {flexGrow: 1, paddingLeft: space.xs},
   control: {minWidth: '62%', maxWidth: '100%'},
 });

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {memo, useRef, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
 import {describeStep, placeOf} from '../../../core/routines';
 import {formatClock} from '../../../core/typedValues';
@@ -14,6 +14,7 @@ import {Button} from '../../Button';
 import {IconButton} from '../../IconButton';
 import {Tappable} from '../../Tappable';
 import {StepProblems} from '../StepProblems';
+import {FieldScroller} from './FieldScroller';
 import {MoreOptionsSheet} from './MoreOptionsSheet';
 import {Panel} from './Panel';
 import {StepOptions} from './StepOptions';
@@ -47,7 +48,6 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
   const {t} = useTranslation();
   const {ride} = useRoutine();
   const [showsMore, setShowsMore] = useState(false);
-  const scroll = useRef(null);
   const planned = step.to ? ride.steps[index] : null;
   const words = describeStep(step, planned, t);
   const problems = planned
@@ -60,11 +60,6 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
         words.titleOnRein === words.title && words.rein,
       ]
     : [];
-  // On a small phone a fault may push the fields out of sight, but advice may not.
-  const showWhatMatters = () =>
-    planned?.sound === false
-      ? scroll.current?.scrollTo({y: 0, animated: false})
-      : scroll.current?.scrollToEnd({animated: false});
   const fieldProps = {
     step,
     planned,
@@ -102,13 +97,9 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
           onPress={() => setShowsMore(true)}
         />
       </View>
-      <ScrollView
-        ref={scroll}
-        persistentScrollbar
-        onContentSizeChange={showWhatMatters}
-        style={styles.scroll}
-        contentContainerStyle={styles.options}>
-        {problems.length > 0 && <StepProblems problems={problems} />}
+      <FieldScroller
+        urgent={planned?.sound === false}
+        notices={problems.length > 0 && <StepProblems problems={problems} />}>
         {step.movementKey === 'custom' && (
           <Button
             compact
@@ -118,7 +109,7 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
           />
         )}
         <StepOptions {...fieldProps} />
-      </ScrollView>
+      </FieldScroller>
       {children}
       <Buttons isWhole={Boolean(step.to)} index={index} actions={actions} />
       {showsMore && (
@@ -145,6 +136,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   shrinks: {flexShrink: 1},
-  scroll: {flexGrow: 0},
-  options: {gap: 6, paddingHorizontal: space.lg},
 });

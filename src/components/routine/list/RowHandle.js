@@ -1,11 +1,9 @@
-import Equal from 'lucide-react-native/icons/equal';
 import {memo, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {TOUCH_PX, colours} from '../../../constants/theme';
 import {useLatest} from '../../../hooks/useLatest';
+import {Grip} from '../../Grip';
 
-// Hidden from screen readers, whose users have "Move up" and "Move down".
 export const RowHandle = memo(({index, drag}) => {
   const latestIndex = useLatest(index);
   const config = useMemo(() => {
@@ -24,22 +22,9 @@ export const RowHandle = memo(({index, drag}) => {
 
   return (
     <GestureDetector gesture={usePanGesture(config)}>
-      <View
-        aria-hidden
-        collapsable={false}
-        testID="drag-handle"
-        style={styles.handle}>
-        <Equal size={22} color={colours.muted} />
+      <View collapsable={false}>
+        <Grip />
       </View>
     </GestureDetector>
   );
-});
-
-const styles = StyleSheet.create({
-  handle: {
-    width: TOUCH_PX,
-    height: 54,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

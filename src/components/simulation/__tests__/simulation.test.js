@@ -134,6 +134,26 @@ it('ticks at each movement under the finger, and speaks the caption', () => {
   );
 });
 
+it('holds the horse under the finger and rides on after it, in the order that iOS reports a drag', () => {
+  start();
+  const report = (...events) =>
+    events.forEach(name =>
+      fireEvent(screen.UNSAFE_getByType(Slider), name, 10),
+    );
+  report(
+    'slidingStart',
+    'valueChange',
+    'slidingStart',
+    'slidingComplete',
+    'valueChange',
+  );
+  pass(1500);
+  expect(screen.getByTestId('time-gone')).toHaveTextContent('0:10');
+  report('slidingComplete');
+  pass(1500);
+  expect(screen.getByTestId('time-gone')).toHaveTextContent('0:11');
+});
+
 it.each([
   [[], 'Nothing to ride yet', 'Add movements', undefined],
   [

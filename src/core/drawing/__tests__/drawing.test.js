@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
+import uniqBy from 'lodash/uniqBy';
 import {
   HOOVES,
   HORSE_BOX_MM,
@@ -222,6 +223,49 @@ describe('lateral work', () => {
     });
     expect(new Set(crosses)).toEqual(new Set([true, false]));
   });
+
+  it.each([
+    ['shoulder-fore F B', 'trot', []],
+    ['shoulder-in F B', 'trot', ['LF']],
+    ['shoulder-in F B', 'walk', ['LF']],
+    ['shoulder-in F B', 'canter', []],
+    ['travers F B', 'trot', ['RF', 'RH']],
+    ['renvers F B', 'trot', ['LF', 'LH']],
+    ['renvers F B', 'walk', ['LF', 'LH']],
+  ])(
+    'in %s at %s crosses %j head-on, and lands on the tracks',
+    (text, gait, legs) => {
+      const {ride, sec} = held([text, {gait}], `collected-${gait} A F`);
+      const soleX = d => {
+        const [first, second] = uniqBy(
+          pointsOf(d).sort((a, b) => b.y - a.y),
+          'x',
+        );
+        return (first.x + second.x) / 2;
+      };
+      const crossed = new Set();
+      for (const afterSec of range(0, 1.3, 0.02)) {
+        const pose = poseAt(ride, sec + afterSec);
+        const paths = drawHeadOn(pose, false);
+        for (const hoof of HOOVES) {
+          const isLeft = hoof[0] === 'L';
+          const partner = pose.hooves[(isLeft ? 'R' : 'L') + hoof[1]];
+          // The horse comes up the arena, so its left is towards lower x.
+          const [ownX, partnerX] = [pose.hooves[hoof], partner].map(
+            ({x}) => (pose.x - x) * 1000,
+          );
+          const drawnX = soleX(paths[hoof]);
+          if (isLeft ? drawnX < partnerX : drawnX > partnerX) {
+            crossed.add(hoof);
+          }
+          expect(
+            pose.hooves[hoof].down ? Math.abs(drawnX - ownX) : 0,
+          ).toBeLessThan(50);
+        }
+      }
+      expect([...crossed].sort()).toEqual(legs);
+    },
+  );
 
   it('leaves ghosts along the line, and only there', () => {
     const {ride} = held('shoulder-in F M');

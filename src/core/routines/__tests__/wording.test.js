@@ -93,3 +93,17 @@ test('each lateral movement has a picture of its own', () => {
   expect(new Set(pictures).size).toBe(7);
   expect(pictures.join()).not.toContain('NaN');
 });
+
+test.each([
+  ['halbe Volte', 'half-circle'],
+  ['halber Zirkel', 'half-circle'],
+  ['Hinterhandwendung', 'turn-on-haunches'],
+])('a German rider finds "%s"', (query, key) => {
+  const sections = movementSections(
+    {query, recentKeys: []},
+    i18n.getFixedT('de'),
+  );
+  expect(
+    sections.flatMap(({movements}) => movements.map(each => each.key)),
+  ).toContain(key);
+});
