@@ -14,6 +14,8 @@ export const TILE_PX = 96;
 export const BADGE_PX = 32;
 
 const VIEW_ACROSS_M = 4.4;
+// Room for a stretched neck in front of the camera, whichever way the horse goes.
+const VIEW_CLEAR_M = 4.9;
 const VIEW_ALONG_M = 6.2;
 const MAX_PX_PER_M = 120;
 const BADGE_INSET_PX = BADGE_PX / 2 + 6;
@@ -37,8 +39,8 @@ export function arenaScene(ride, sec, projection) {
 
 const fittingPxPerM = (widthPx, heightPx, {topPx, bottomPx}) =>
   Math.min(
-    Math.min(widthPx, Math.max(heightPx - topPx - bottomPx, heightPx / 2)) /
-      VIEW_ACROSS_M,
+    widthPx / VIEW_ACROSS_M,
+    Math.max(heightPx - topPx - bottomPx, heightPx / 2) / VIEW_CLEAR_M,
     Math.max(widthPx, heightPx) / VIEW_ALONG_M,
     MAX_PX_PER_M,
   );

@@ -14,7 +14,7 @@ const Cue = ({edge, icon: Icon}) => (
   <View aria-hidden testID={`more-${edge}`} style={[styles.cue, styles[edge]]}>
     <View style={styles.line} />
     <View style={styles.pill}>
-      <Icon size={CUE_PX} strokeWidth={3} color={colours.onAccent} />
+      <Icon size={CUE_PX} strokeWidth={3} color={colours.muted} />
     </View>
   </View>
 );
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   pill: {
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
-    backgroundColor: colours.muted,
+    backgroundColor: colours.card,
   },
 });

@@ -8,6 +8,9 @@ import {useDocument} from '../../../hooks/useDocument';
 import {useRoutine} from '../../../hooks/useRoutine';
 import {AppText} from '../../AppText';
 
+// A shorter section would show only a sliver of its name.
+const NAMED_FROM_SHARE = 0.08;
+
 /** The music over the gaits, on one time line, with a mark at the target. */
 export const MusicStrip = () => {
   const {t} = useTranslation();
@@ -42,13 +45,16 @@ export const MusicStrip = () => {
               <View
                 key={section.id}
                 style={[styles.block, styles.section, placed(section)]}>
-                <AppText
-                  variant="caption"
-                  tone="accentInk"
-                  numberOfLines={1}
-                  allowFontScaling={false}>
-                  {sectionName(sections, section.index, t)}
-                </AppText>
+                {(section.endSec - section.startSec) / wholeSec >
+                  NAMED_FROM_SHARE && (
+                  <AppText
+                    variant="caption"
+                    tone="accentInk"
+                    numberOfLines={1}
+                    allowFontScaling={false}>
+                    {sectionName(sections, section.index, t)}
+                  </AppText>
+                )}
               </View>
             ))}
           </View>
