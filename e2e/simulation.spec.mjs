@@ -192,6 +192,19 @@ test('measures lateral work and leads to the guide', async ({page}) => {
   await expect(button(page, 'Play')).toBeVisible();
 });
 
+test('measures lateral work from its start after a gap', async ({page}) => {
+  await play(
+    page,
+    routineOf('Gap', [
+      ['working-trot', 'A X'],
+      ['travers', 'F M'],
+    ]),
+  );
+  await button(page, 'Next movement').tap();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await expect(page.getByTestId('lateral-angle')).toBeVisible();
+});
+
 test('counts the changes and names the music', async ({page}) => {
   const lines = [
     ['tempi-changes', 'F H', {gait: 'canter', count: 5, everyStrides: 2}],

@@ -30,16 +30,20 @@ const Problem = ({problem}) => {
           {describeProblem(problem, t)}
         </AppText>
       </View>
-      {fixes.map(fix => (
-        <Button
-          key={fix.key}
-          compact
-          variant="secondary"
-          label={t(`fixes.${fix.key}`, fix.values)}
-          onPress={() => patch(fix.patch)}
-          style={styles.fix}
-        />
-      ))}
+      {fixes.length > 0 && (
+        <View style={styles.fixes}>
+          {fixes.map(fix => (
+            <Button
+              key={fix.key}
+              compact
+              variant="secondary"
+              label={t(`fixes.${fix.key}`, fix.values)}
+              onPress={() => patch(fix.patch)}
+              style={styles.fix}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 };
@@ -72,5 +76,12 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   text: {flex: 1},
+  fixes: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
   fix: {maxWidth: '100%', paddingHorizontal: space.md},
 });

@@ -10,9 +10,9 @@ import {SmallFigures, SmallLabel} from './SmallFigures';
 /** Angle, bend and tracks as measured from the pose, over a head-on view of the legs. */
 export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   const {t} = useTranslation();
-  const {startSec, gait} = ride.steps[stepIndex];
+  const {visibleSec, gait} = ride.steps[stepIndex];
   const measuredSec = useDerivedValue(() =>
-    Math.max(playing ? Math.floor(sec.value) : sec.value, startSec),
+    Math.max(playing ? Math.floor(sec.value) : sec.value, visibleSec),
   );
   // As text, so that React hears nothing while the figures hold.
   const measured = useSampled(() => {

@@ -54,7 +54,7 @@ export function letterCentre(layout, letter) {
   });
 }
 
-export function boardsPath({arena, projection, standBackM}) {
+function boardsPath({arena, projection, standBackM}) {
   const {widthM, lengthM} = arenaSize(arena);
   const [near, right, far] = [
     -standBackM,
