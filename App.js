@@ -13,6 +13,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {CrashBoundary} from './src/components/CrashBoundary';
+import {TabPage} from './src/components/TabPage';
 import {Toast} from './src/components/Toast';
 import {colours, fonts, stageColours} from './src/constants/theme';
 import {CourseEditorScreen} from './src/screens/CourseEditorScreen';
@@ -33,6 +34,7 @@ const Pages = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const guarded = ({children}) => <CrashBoundary>{children}</CrashBoundary>;
+const asTab = ({children}) => <TabPage>{children}</TabPage>;
 const iconOf =
   Icon =>
   ({color}) => <Icon size={22} color={color} aria-hidden />;
@@ -46,8 +48,9 @@ const Home = () => {
   });
   return (
     <Tabs.Navigator
-      screenLayout={guarded}
+      screenLayout={asTab}
       screenOptions={{
+        lazy: false,
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: stageColours.ink,

@@ -34,7 +34,7 @@ export const Sheet = ({
   const latestOnClose = useLatest(onClose);
   const [dismissals, setDismissals] = useState(0);
 
-  useEffect(() => sheet.current.open(), [dismissals]);
+  useLayoutEffect(() => sheet.current.open(), [dismissals]);
   useEffect(() => {
     Animated.timing(rise, {
       toValue: 0,

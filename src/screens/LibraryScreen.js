@@ -1,4 +1,3 @@
-import {useDeferredValue, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../components/Button';
@@ -12,29 +11,13 @@ import {
   OpenFileButton,
 } from '../components/library';
 import {useOpenEditor} from '../hooks/useOpenEditor';
-import {
-  completeLibrary,
-  loadLibrary,
-  useLibraryStore,
-} from '../stores/libraryStore';
-
-const DRAW_MS = 50;
+import {loadLibrary, useLibraryStore} from '../stores/libraryStore';
 
 export const LibraryScreen = () => {
   const {t} = useTranslation();
   const openEditor = useOpenEditor();
   const status = useLibraryStore(state => state.status);
-  const isEmpty = useDeferredValue(
-    useLibraryStore(state => state.rows.length === 0),
-  );
-
-  // The rest of the index waits until the first screen is drawn.
-  useEffect(() => {
-    if (status === 'recent' || status === 'listed') {
-      const timer = setTimeout(completeLibrary, DRAW_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [status]);
+  const isEmpty = useLibraryStore(state => state.rows.length === 0);
 
   if (status === 'failed') {
     return (

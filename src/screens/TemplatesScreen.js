@@ -22,15 +22,19 @@ export const TemplatesScreen = () => {
   const [previewed, setPreviewed] = useState(null);
   const found = useMemo(() => findTemplates(chosen), [chosen]);
 
-  const filters = ['level', 'focus'].map(key => ({
-    key,
-    label: t(`fields.${key}`),
-    options: choices[key],
-  }));
-  const filter = values => {
+  const filters = useMemo(
+    () =>
+      ['level', 'focus'].map(key => ({
+        key,
+        label: t(`fields.${key}`),
+        options: choices[key],
+      })),
+    [choices, t],
+  );
+  const filter = useCallback(values => {
     list.current.scrollToOffset({offset: 0, animated: false});
     setChosen(values);
-  };
+  }, []);
   const renderCard = useCallback(
     ({item}) => <TemplateCard template={item} onOpen={setPreviewed} />,
     [],
@@ -55,7 +59,7 @@ export const TemplatesScreen = () => {
         ref={list}
         data={found}
         renderItem={renderCard}
-        ListHeaderComponent={<GuideEntry />}
+        ListHeaderComponent={GuideEntry}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={3}

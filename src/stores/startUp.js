@@ -5,7 +5,13 @@ import {onLeavingApp, readStashed} from '../services/leaving';
 import {listenToOtherTabs} from '../services/otherTabs';
 import {store} from '../services/storage';
 import {followOtherTab} from './documentStore';
-import {dropDeleted, loadLibrary, showInLibrary} from './libraryStore';
+import {
+  completeLibrary,
+  dropDeleted,
+  loadLibrary,
+  showInLibrary,
+  useLibraryStore,
+} from './libraryStore';
 import {
   flushSaves,
   forgetUnsaved,
@@ -55,7 +61,16 @@ const followChange = ({savedIds = [], deletedId, cleared, imported}) => {
   }
 };
 
+// The rest of the index waits until the screen has drawn what there is.
+const DRAW_MS = 100;
+const completeInStages = ({status}, before) => {
+  if (status !== before.status && ['recent', 'listed'].includes(status)) {
+    setTimeout(completeLibrary, DRAW_MS);
+  }
+};
+
 export const startUp = once(async () => {
+  useLibraryStore.subscribe(completeInStages);
   onLeavingApp(saveBeforeLeaving);
   listenToOtherTabs(followChange);
   // The next export clears them too, so a failure here loses nothing.
