@@ -1,11 +1,12 @@
 import Slider from '@react-native-community/slider';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
 import {useSize} from '../../hooks/useSize';
+import {preventFlings} from '../../services/canvasHost';
 import {AppText} from '../AppText';
 import {TimeGone} from './TimeGone';
 import {THUMB_PX, Timeline} from './Timeline';
@@ -25,6 +26,8 @@ const SLIDER_INSET_PX = Platform.select({
 export const ScrubBar = ({routine, ride, playback}) => {
   const {t} = useTranslation();
   const [size, onLayout] = useSize();
+  const bar = useRef(null);
+  useEffect(() => preventFlings(bar.current), []);
   const {sec, playing, mode, controls} = playback;
   const shownSec = useShownSec(
     sec,
@@ -40,7 +43,7 @@ export const ScrubBar = ({routine, ride, playback}) => {
   return (
     <View style={styles.row}>
       <TimeGone sec={sec} style={clock} />
-      <View style={styles.bar} onLayout={onLayout}>
+      <View ref={bar} style={styles.bar} onLayout={onLayout}>
         {size && (
           <Timeline
             routine={routine}

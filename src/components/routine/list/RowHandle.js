@@ -1,11 +1,14 @@
-import {memo, useMemo} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useLatest} from '../../../hooks/useLatest';
+import {preventFlings} from '../../../services/canvasHost';
 import {Grip} from '../../Grip';
 
 export const RowHandle = memo(({index, drag}) => {
   const latestIndex = useLatest(index);
+  const view = useRef(null);
+  useEffect(() => preventFlings(view.current), []);
   const config = useMemo(() => {
     let downY = 0;
     return {
@@ -22,7 +25,7 @@ export const RowHandle = memo(({index, drag}) => {
 
   return (
     <GestureDetector gesture={usePanGesture(config)}>
-      <View collapsable={false}>
+      <View ref={view} collapsable={false}>
         <Grip />
       </View>
     </GestureDetector>
