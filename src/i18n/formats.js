@@ -6,7 +6,7 @@ import 'dayjs/locale/it';
 import 'dayjs/locale/sv';
 import i18n from './index';
 
-export const formatDate = iso =>
+export const formatDay = iso =>
   dayjs(iso).locale(i18n.language).format(i18n.t('common.dateFormat'));
 
 export const formatNumber = value => i18n.t('common.number', {value});

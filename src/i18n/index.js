@@ -1,11 +1,8 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues';
-import merge from 'lodash/merge';
 import {initReactI18next} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 import {LANGUAGES} from '../constants/enumerations';
-import rider from './changes/rider.json';
-import trainer from './changes/trainer.json';
 import de from './de.json';
 import en from './en.json';
 import es from './es.json';
@@ -17,10 +14,9 @@ export const deviceLanguage = () =>
   findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
 
 i18next.use(initReactI18next).init({
-  resources: mapValues(
-    merge({en, de, fr, es, it, sv}, rider, trainer),
-    translation => ({translation}),
-  ),
+  resources: mapValues({en, de, fr, es, it, sv}, translation => ({
+    translation,
+  })),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

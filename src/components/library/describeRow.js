@@ -1,5 +1,5 @@
 import {formatClock} from '../../core/typedValues';
-import {formatArena, formatDate} from '../../i18n/formats';
+import {formatArena, formatDay} from '../../i18n/formats';
 
 /** A library row's three lines of text. */
 export const describeRow = (row, t) => {
@@ -14,7 +14,7 @@ export const describeRow = (row, t) => {
     row.arena && formatArena(row.arena),
     row.kind === 'routine' && formatClock(row.totalSec),
     row.kind === 'plan' && t('common.minutes', {value: row.minutes}),
-    formatDate(row.updatedAt),
+    formatDay(row.updatedAt),
   ];
   return {
     title: row.title,

@@ -2,7 +2,7 @@ import {readFileSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import mapValues from 'lodash/mapValues';
 import {LANGUAGES} from '../../constants/enumerations';
-import {formatArena, formatDate} from '../formats';
+import {formatArena, formatDay} from '../formats';
 import i18n from '../index';
 
 const entriesOf = (group, prefix = '') =>
@@ -40,10 +40,10 @@ describe.each(LANGUAGES.slice(1))('%s', language => {
   });
 
   test('writes decimals with a comma, and dates its own way', async () => {
-    const inEnglish = formatDate('2027-05-04T12:00:00Z');
+    const inEnglish = formatDay('2027-05-04T12:00:00Z');
     await i18n.changeLanguage(language);
     expect(formatArena('22.5x60')).toBe('22,5×60');
-    expect(formatDate('2027-05-04T12:00:00Z')).not.toBe(inEnglish);
+    expect(formatDay('2027-05-04T12:00:00Z')).not.toBe(inEnglish);
   });
 });
 
