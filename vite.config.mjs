@@ -3,7 +3,7 @@ import {defineConfig, transformWithOxc} from 'vite';
 
 const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
 const UNCOMPILED_PACKAGES =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables|raw-bottom-sheet)\//;
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|raw-bottom-sheet)\//;
 
 // Does for the browser what Metro's Babel step does for phones.
 const workletsAndJsx = {

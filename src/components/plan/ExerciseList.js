@@ -1,53 +1,61 @@
-import {memo, useCallback, useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TOUCH_PX, space} from '../../constants/theme';
-import {DragHandle} from '../DragHandle';
-import {SortableRows} from '../SortableRows';
-import {ExerciseRow} from './ExerciseRow';
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
+import {space} from '../../constants/theme';
 import {useExerciseEdits} from '../../hooks/useExerciseEdits';
+import {EmptyState} from '../EmptyState';
+import {DragList, DragRow, RowHandle} from '../dragList';
+import {TitleInput} from '../editor';
+import {ExerciseRow} from './ExerciseRow';
+import {PlanSummary} from './PlanSummary';
 
-const FIRST_SCREEN_ROWS = 5;
+const USUAL_ROW_PX = 86;
 
-export const ExerciseList = memo(({exercises, onEdit, scrollRef}) => {
-  const {move} = useExerciseEdits();
-  // Making rows draggable is most of the cost of opening a plan, so still ones show first.
-  const isDraggable = useDeferredValue(true, false);
-  const renderRow = useCallback(
-    ({item, index}) => (
+const Row = memo(
+  ({exercise, place, onEdit}) => (
+    <DragRow place={place}>
       <ExerciseRow
-        key={item.id}
-        exercise={item}
-        number={index + 1}
-        control={isDraggable ? handle : handleGap}
+        exercise={exercise}
+        number={place.index + 1}
+        control={<RowHandle index={place.index} drag={place.drag} />}
         onEdit={onEdit}
       />
-    ),
-    [isDraggable, onEdit],
-  );
+    </DragRow>
+  ),
+  isEqual,
+);
 
+/** The plan's title, summary and exercises, scrolling together. */
+export const ExerciseList = memo(({ref, exercises, onEdit}) => {
+  const {t} = useTranslation();
+  const {move} = useExerciseEdits();
   return (
-    <View style={styles.rows}>
-      {isDraggable ? (
-        <SortableRows
-          data={exercises}
-          renderItem={renderRow}
-          onMove={move}
-          scrollRef={scrollRef}
-        />
-      ) : (
-        exercises
-          .slice(0, FIRST_SCREEN_ROWS)
-          .map((item, index) => renderRow({item, index}))
+    <DragList
+      ref={ref}
+      data={exercises}
+      usualRowPx={USUAL_ROW_PX}
+      onMove={move}
+      renderRow={(exercise, place) => (
+        <Row exercise={exercise} place={place} onEdit={onEdit} />
       )}
-    </View>
+      renderDragged={index => (
+        <ExerciseRow exercise={exercises[index]} number={index + 1} selected />
+      )}
+      header={
+        <View style={styles.header}>
+          <TitleInput />
+          <PlanSummary />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />
+      }
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  rows: {gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg},
-  handleGap: {width: TOUCH_PX},
+  // These two bring their own margins.
+  header: {marginHorizontal: -space.lg},
 });
-
-// Made once, or the memoised rows would all be drawn again at each change.
-const handle = <DragHandle />;
-const handleGap = <View style={styles.handleGap} />;

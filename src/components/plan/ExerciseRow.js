@@ -1,5 +1,4 @@
 import truncate from 'lodash/truncate';
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
@@ -9,7 +8,7 @@ import {LinkButton} from './LinkButton';
 
 const TWO_LINES = {length: 58, separator: /[,.:;]? /, omission: '…'};
 
-export const ExerciseRow = memo(({exercise, number, control, onEdit}) => {
+export const ExerciseRow = ({exercise, number, onEdit, ...rest}) => {
   const {t} = useTranslation();
   const minutes = t('common.minutes', {value: exercise.minutes});
   return (
@@ -24,14 +23,14 @@ export const ExerciseRow = memo(({exercise, number, control, onEdit}) => {
         </AppText>
       }
       trailing={<AppText variant="strong">{minutes}</AppText>}
-      control={control}
-      onPress={() => onEdit(exercise)}>
+      onPress={() => onEdit(exercise)}
+      {...rest}>
       {exercise.linkedId && (
         <LinkButton exercise={exercise} style={styles.link} />
       )}
     </ListRow>
   );
-});
+};
 
 const styles = StyleSheet.create({
   number: {minWidth: 14, textAlign: 'center'},

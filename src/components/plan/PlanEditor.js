@@ -1,19 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {v4 as uuid} from 'uuid';
 import {LIMITS} from '../../constants/limits';
 import {useDocument, useDocumentActions} from '../../hooks/useDocument';
 import {showToast} from '../../stores/toastStore';
 import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {EditorBar, TitleInput} from '../editor';
+import {EditorBar} from '../editor';
 import {ExerciseList} from './ExerciseList';
 import {ExerciseSheet} from './ExerciseSheet';
-import {PlanSummary} from './PlanSummary';
 
 const BLANK = {name: '', minutes: 10, instructions: '', linkedId: null};
 
@@ -22,7 +19,7 @@ export const PlanEditor = () => {
   const navigation = useNavigation();
   const exercises = useDocument(plan => plan.exercises);
   const {snapshot} = useDocumentActions();
-  const scrollRef = useAnimatedRef();
+  const list = useRef(null);
   const [edited, setEdited] = useState(null);
 
   // Refused before the form opens, so that nothing is typed in vain.
@@ -33,26 +30,14 @@ export const PlanEditor = () => {
   const closeSheet = () => {
     setEdited(null);
     if (!edited.name) {
-      scrollRef.current.scrollToEnd();
+      list.current.reveal(snapshot().exercises.length - 1);
     }
   };
 
   return (
     <>
       <EditorBar />
-      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-        <TitleInput />
-        <PlanSummary />
-        {exercises.length ? (
-          <ExerciseList
-            exercises={exercises}
-            onEdit={setEdited}
-            scrollRef={scrollRef}
-          />
-        ) : (
-          <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />
-        )}
-      </Animated.ScrollView>
+      <ExerciseList ref={list} exercises={exercises} onEdit={setEdited} />
       <ActionBar>
         <Button
           variant={exercises.length ? 'secondary' : 'primary'}

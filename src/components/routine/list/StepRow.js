@@ -1,51 +1,43 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {space} from '../../../constants/theme';
+import {DragRow, RowHandle} from '../../dragList';
 import {StepProblems} from '../StepProblems';
-import {RowHandle} from './RowHandle';
 import {StepActions} from './StepActions';
 import {StepCard} from './StepCard';
 
 const Row = ({
   step,
-  index,
+  place,
   planned,
   problems,
   isSelected,
   showsActions,
-  isDragged,
   onPress,
-  onHeight,
   onMenu,
   actions,
-  drag,
 }) => (
-  <View
-    testID="step-row"
-    style={[styles.row, isDragged && styles.lifted]}
-    onLayout={({nativeEvent}) => onHeight(step.id, nativeEvent.layout.height)}>
+  <DragRow place={place} testID="step-row">
     <StepCard
       step={step}
-      index={index}
+      index={place.index}
       planned={planned}
       selected={isSelected}
       aria-current={isSelected}
-      onPress={() => onPress(index)}
-      control={<RowHandle index={index} drag={drag} />}>
+      onPress={() => onPress(place.index)}
+      control={<RowHandle index={place.index} drag={place.drag} />}>
       {problems && <StepProblems problems={problems} style={styles.problems} />}
       {showsActions && (
-        <StepActions index={index} actions={actions} onMenu={onMenu} />
+        <StepActions index={place.index} actions={actions} onMenu={onMenu} />
       )}
     </StepCard>
-  </View>
+  </DragRow>
 );
 
 // Every edit plans a new ride, but leaves most rows reading the same.
 export const StepRow = memo(Row, isEqual);
 
 const styles = StyleSheet.create({
-  row: {paddingBottom: 6},
-  lifted: {opacity: 0.35},
   problems: {marginHorizontal: space.xs, marginBottom: space.xs},
 });

@@ -1,23 +1,14 @@
 import {Animated, StyleSheet, View} from 'react-native';
-import {colours, shadows, space} from '../../../constants/theme';
-import {useRoutine} from '../../../hooks/useRoutine';
-import {StepCard} from './StepCard';
+import {colours, radius, shadows, space} from '../../constants/theme';
 
 /** The copy under the finger, and the line where it will land. */
-export const DraggedRow = ({index, drag}) => {
-  const {steps, ride} = useRoutine();
+export const DraggedRow = ({drag, children}) => {
   const at = translateY => [styles.floating, {transform: [{translateY}]}];
   return (
     <View aria-hidden style={styles.layer}>
       <Animated.View style={[at(drag.lineY), styles.line]} />
-      <Animated.View style={at(drag.ghostY)}>
-        <StepCard
-          selected
-          step={steps[index]}
-          index={index}
-          planned={ride.steps[index]}
-          style={styles.card}
-        />
+      <Animated.View style={[at(drag.ghostY), styles.card]}>
+        {children}
       </Animated.View>
     </View>
   );
@@ -40,5 +31,5 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: colours.accent,
   },
-  card: {opacity: 0.94, boxShadow: shadows.glow},
+  card: {opacity: 0.94, borderRadius: radius.card, boxShadow: shadows.glow},
 });

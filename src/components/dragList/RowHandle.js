@@ -1,10 +1,12 @@
+import Equal from 'lucide-react-native/icons/equal';
 import {memo, useEffect, useMemo, useRef} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {useLatest} from '../../../hooks/useLatest';
-import {preventFlings} from '../../../services/canvasHost';
-import {Grip} from '../../Grip';
+import {TOUCH_PX, colours} from '../../constants/theme';
+import {useLatest} from '../../hooks/useLatest';
+import {preventFlings} from '../../services/canvasHost';
 
+// Hidden from screen readers, whose users have "Move up" and "Move down".
 export const RowHandle = memo(({index, drag}) => {
   const latestIndex = useLatest(index);
   const view = useRef(null);
@@ -25,9 +27,23 @@ export const RowHandle = memo(({index, drag}) => {
 
   return (
     <GestureDetector gesture={usePanGesture(config)}>
-      <View ref={view} collapsable={false}>
-        <Grip />
+      <View
+        ref={view}
+        collapsable={false}
+        aria-hidden
+        testID="drag-handle"
+        style={styles.grip}>
+        <Equal size={22} color={colours.muted} />
       </View>
     </GestureDetector>
   );
+});
+
+const styles = StyleSheet.create({
+  grip: {
+    width: TOUCH_PX,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,8 +1,0 @@
-import Sortable from 'react-native-sortables';
-import {Grip} from './Grip';
-
-export const DragHandle = () => (
-  <Sortable.Handle>
-    <Grip />
-  </Sortable.Handle>
-);

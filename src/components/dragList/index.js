@@ -1,0 +1,3 @@
+export {DragList} from './DragList';
+export {DragRow} from './DragRow';
+export {RowHandle} from './RowHandle';
