@@ -4,7 +4,7 @@ import {ARENA_WIDTH_M, cornerBetween, inwardDeg, pointOf} from './arena';
 import {advance, distance} from './geometry';
 import {fieldOf, gaitOf, movementOf, stepSpeedMps} from './movements';
 
-export const REIN_BACK_STEP_M = 0.5;
+const REIN_BACK_STEP_M = 0.5;
 const CUSTOM_SPOT_SEC = 4;
 
 /** The names of the points that the step is ridden through, in order. */

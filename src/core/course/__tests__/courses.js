@@ -37,14 +37,14 @@ export const lineOf = (points, fields = {}) => ({
 const metres = (min, max) =>
   fc.integer({min: min * 100, max: max * 100}).map(cm => cm / 100);
 
-export const anyArena = fc.record({
+const anyArena = fc.record({
   arenaWidthM: metres(LIMITS.arenaWidthM.min, LIMITS.arenaWidthM.max),
   arenaLengthM: metres(LIMITS.arenaLengthM.min, LIMITS.arenaLengthM.max),
 });
 
 export const anyPoint = fc.record({x: metres(-20, 120), y: metres(-20, 170)});
 
-export const anyObstacle = fc
+const anyObstacle = fc
   .tuple(
     anyPoint,
     fc.constantFrom(...OBSTACLES.map(kind => kind.key)),

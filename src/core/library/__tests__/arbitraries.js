@@ -84,7 +84,7 @@ export const anyCourse = itemOf('course', {
   ),
 });
 
-export const anyRoutine = itemOf('routine', {
+const anyRoutine = itemOf('routine', {
   arena: oneOf(ARENAS),
   freestyle: fc.boolean(),
   targetSec: fc.option(fc.integer({min: 1, max: 400})),
@@ -113,7 +113,7 @@ export const anyRoutine = itemOf('routine', {
   ),
 });
 
-export const anyPlanLinking = ids =>
+const anyPlanLinking = ids =>
   itemOf('plan', {
     exercises: withIds(
       fc.record({
