@@ -119,6 +119,25 @@ test('a large library draws only the rows in view', async ({page}) => {
   await expect(rows(page)).toHaveText([/Course 1199/]);
 });
 
+test('a swipe after scrolling takes the row under the finger', async ({
+  page,
+  finger,
+}) => {
+  await addItems(
+    page,
+    Array.from({length: 30}, (_, index) =>
+      course(`Course ${index}.`, {id: `c${index + 10}`}),
+    ),
+  );
+  await finger.drag({x: 200, y: 560}, {x: 204, y: 240}, {holdMs: 200});
+  const row = libraryRow(page, 'Course 6.');
+  const {x, y} = await centreOf(row);
+  expect(y).toBeLessThan(560);
+  await finger.drag({x: x + 90, y}, {x: x - 90, y}, {holdMs: 200});
+  await button(row, 'Delete').tap();
+  await expect(dialog(page)).toContainText('Delete “Course 6.”?');
+});
+
 test('a file never overwrites, and a refused one changes nothing', async ({
   page,
 }) => {
