@@ -10,6 +10,8 @@ import {countOpenSheet, hideToast} from '../stores/toastStore';
 import {SheetHeader} from './SheetHeader';
 import {Toast} from './Toast';
 
+// iOS refuses to present a modal while the one that it replaces is being dismissed.
+const IOS_DISMISSAL_MS = 50;
 const RISE = {fromPx: 24, duration: 160};
 
 /**
@@ -34,7 +36,14 @@ export const Sheet = ({
   const latestOnClose = useLatest(onClose);
   const [dismissals, setDismissals] = useState(0);
 
-  useLayoutEffect(() => sheet.current.open(), [dismissals]);
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'ios') {
+      sheet.current.open();
+      return;
+    }
+    const timer = setTimeout(() => sheet.current.open(), IOS_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [dismissals]);
   useEffect(() => {
     Animated.timing(rise, {
       toValue: 0,

@@ -18,6 +18,8 @@ const VIEW_ACROSS_M = 4.4;
 const VIEW_CLEAR_M = 4.9;
 const VIEW_ALONG_M = 6.2;
 const MAX_PX_PER_M = 120;
+// On the line itself, a halted horse would hide the letter that it stands at.
+const BESIDE_CENTRE_LINE_M = 1;
 const BADGE_INSET_PX = BADGE_PX / 2 + 6;
 const UNCOVERED = {leftPx: 0, topPx: 0, bottomPx: 0};
 
@@ -61,7 +63,10 @@ export function closeUpCamera({
   const layout = {arena, projection, letterPx: 24, standBackM: 0};
   const letters = lettersOf(arena).map(letter => ({
     ...letter,
-    px: letterCentre(layout, letter),
+    px: letterCentre(
+      layout,
+      letter.onWall ? letter : {...letter, x: letter.x + BESIDE_CENTRE_LINE_M},
+    ),
   }));
   const {leftPx, topPx, bottomPx} = covered;
   const focus = {
