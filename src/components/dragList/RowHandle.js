@@ -1,5 +1,5 @@
 import Equal from 'lucide-react-native/icons/equal';
-import {memo, useEffect, useMemo, useRef} from 'react';
+import {memo, useDeferredValue, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {TOUCH_PX, colours} from '../../constants/theme';
@@ -7,7 +7,7 @@ import {useLatest} from '../../hooks/useLatest';
 import {preventFlings} from '../../services/canvasHost';
 
 // Hidden from screen readers, whose users have "Move up" and "Move down".
-export const RowHandle = memo(({index, drag}) => {
+const LiveHandle = ({index, drag}) => {
   const latestIndex = useLatest(index);
   const view = useRef(null);
   useEffect(() => preventFlings(view.current), []);
@@ -37,7 +37,16 @@ export const RowHandle = memo(({index, drag}) => {
       </View>
     </GestureDetector>
   );
-});
+};
+
+// Gestures are much of the cost of a new row, so the row is drawn first.
+export const RowHandle = memo(props =>
+  useDeferredValue(true, false) ? (
+    <LiveHandle {...props} />
+  ) : (
+    <View style={styles.grip} />
+  ),
+);
 
 const styles = StyleSheet.create({
   grip: {

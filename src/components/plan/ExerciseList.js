@@ -35,6 +35,7 @@ export const ExerciseList = memo(({ref, exercises, onEdit}) => {
       ref={ref}
       data={exercises}
       usualRowPx={USUAL_ROW_PX}
+      initialNumToRender={4}
       onMove={move}
       renderRow={(exercise, place) => (
         <Row exercise={exercise} place={place} onEdit={onEdit} />
