@@ -4,7 +4,7 @@ import {entryOf} from '../core/backup';
 import {Refusal, SETTINGS_ID} from '../core/library';
 import {store} from '../services/storage';
 import {loadItems} from './libraryStore';
-import {unsavedItems} from './saveQueue';
+import {unsavedIds} from './saveQueue';
 
 const ITEMS_PER_TURN = 100;
 
@@ -30,7 +30,7 @@ export const readItems = async (ids, keep, onProgress) => {
 
 /** The whole library as entries of a design file. */
 export const readLibrary = async onProgress => {
-  const ids = new Set(unsavedItems().map(({id}) => id));
+  const ids = new Set(unsavedIds());
   (await store.list()).forEach(({id}) => ids.add(id));
   ids.delete(SETTINGS_ID);
   const {kept, damaged} = await readItems([...ids], entryOf, onProgress);

@@ -18,6 +18,7 @@ import {
   flushSaves,
   forgetUnsaved,
   queueSave,
+  unsavedIds,
   unsavedItem,
   unsavedItems,
 } from './saveQueue';
@@ -40,11 +41,6 @@ export const showInLibrary = items => {
   const {rows, texts} = getState();
   items.forEach(item => texts.set(item.id, searchTextOf(item)));
   setState({rows: mergeRows(rows, items.map(rowOf))});
-};
-
-const hideFromLibrary = id => {
-  getState().texts.delete(id);
-  setState({rows: getState().rows.filter(row => row.id !== id)});
 };
 
 const showRows = (rows, status) => {
@@ -147,7 +143,8 @@ export const dropDeleted = id => {
   unsavedItems().forEach(item =>
     queueSave(keepLinks(item, linkedId => linkedId !== id)),
   );
-  hideFromLibrary(id);
+  getState().texts.delete(id);
+  setState({rows: getState().rows.filter(row => row.id !== id)});
 };
 
 export const deleteItem = async id => {
@@ -157,10 +154,7 @@ export const deleteItem = async id => {
 };
 
 export const deleteAllData = async () => {
-  await discarding(
-    unsavedItems().map(({id}) => id),
-    store.clearAll,
-  );
+  await discarding(unsavedIds(), store.clearAll);
   tellOtherTabs({cleared: true});
   await Promise.all([loadSettings(), loadLibrary(), forgetExports()]);
 };

@@ -19,6 +19,8 @@ export const unsavedItem = id => unsaved.get(id);
 
 export const unsavedItems = () => [...unsaved.values()];
 
+export const unsavedIds = () => [...unsaved.keys()];
+
 const report = failed => {
   clearTimeout(retryTimer);
   if (failed) {

@@ -17,7 +17,7 @@ import {
   forgetUnsaved,
   queueSave,
   saveBeforeLeaving,
-  unsavedItems,
+  unsavedIds,
 } from './saveQueue';
 import {loadSettings} from './settingsStore';
 
@@ -54,7 +54,7 @@ const followChange = ({savedIds = [], deletedId, cleared, imported}) => {
     followOtherTab(deletedId, null);
   }
   if (cleared) {
-    forgetUnsaved(unsavedItems().map(({id}) => id));
+    forgetUnsaved(unsavedIds());
   }
   if (cleared || imported) {
     loadEverything();

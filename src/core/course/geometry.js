@@ -1,4 +1,4 @@
-import {distance} from '../dressage/geometry';
+import {between, distance, limit} from '../dressage/geometry';
 
 // Metres, x across and y along, seen from above with A at the bottom.
 // Angles run clockwise like a compass, and 0° points from A towards C.
@@ -53,6 +53,5 @@ export const distanceToSegment = (point, a, b) => {
   const dy = b.y - a.y;
   const along =
     ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return distance(point, {x: a.x + dx * share, y: a.y + dy * share});
+  return distance(point, between(a, b, limit(along, 0, 1)));
 };

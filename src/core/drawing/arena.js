@@ -1,6 +1,7 @@
+import range from 'lodash/range';
 import {fonts} from '../../constants/theme';
 import {arenaSize, lettersOf} from '../dressage';
-import {linePath, tenths} from './paths';
+import {gridPath, linePath, tenths} from './paths';
 import {createProjection, project} from './projection';
 
 const LETTER_MARGIN = 1.9;
@@ -69,16 +70,14 @@ function boardsPath({arena, projection, standBackM}) {
   ])}Z`;
 }
 
-function gridPath({arena, projection}, everyM) {
-  const {widthM, lengthM} = arenaSize(arena);
-  const points = [];
-  for (let x = everyM.x; x < widthM; x += everyM.x) {
-    points.push({x, y: 0, jump: true}, {x, y: lengthM});
-  }
-  for (let y = everyM.y; y < lengthM; y += everyM.y) {
-    points.push({x: 0, y, jump: true}, {x: widthM, y});
-  }
-  return linePath(projection, points);
+function innerGridPath({arena, projection}, {x, y}) {
+  const size = arenaSize(arena);
+  return gridPath(
+    projection,
+    size,
+    range(x, size.widthM, x),
+    range(y, size.lengthM, y),
+  );
 }
 
 // Broken at each letter, which would otherwise be struck through.
@@ -110,7 +109,7 @@ export function groundShapes(layout, palette, {gridM, boardsPx = 1.5} = {}) {
   });
   return [
     {type: 'path', d: boardsPath(layout), fill: palette.surface},
-    ...(gridM ? [stroke(gridPath(layout, gridM), palette.grid, 1)] : []),
+    ...(gridM ? [stroke(innerGridPath(layout, gridM), palette.grid, 1)] : []),
     stroke(centreLinePath(layout), palette.guideLine, 1),
     stroke(boardsPath(layout), palette.boards, boardsPx),
   ];

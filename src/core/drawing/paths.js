@@ -39,6 +39,19 @@ export function linePath(projection, points) {
   return d;
 }
 
+/** Lines from wall to wall, along the arena at each of `xs` and across it at each of `ys`. */
+export const gridPath = (projection, {widthM, lengthM}, xs, ys) =>
+  linePath(projection, [
+    ...xs.flatMap(x => [
+      {x, y: 0, jump: true},
+      {x, y: lengthM},
+    ]),
+    ...ys.flatMap(y => [
+      {x: 0, y, jump: true},
+      {x: widthM, y},
+    ]),
+  ]);
+
 /** The period nearest to `wanted` that goes a whole number of times into `span`. */
 export const periodIn = (span, wanted) => {
   const times = Math.round(Math.abs(span) / wanted);

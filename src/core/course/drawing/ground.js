@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import {planColours as plan} from '../../../constants/courseTheme';
-import {linePath} from '../../drawing/paths';
+import {gridPath, linePath} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
 import {placePoint, rectangle} from '../geometry';
 import {arrowHeadPath, centredText, stroked} from './marks';
@@ -13,17 +13,17 @@ const LEAST_MARK_GAP_PX = 34;
 
 const multiples = (stepM, sizeM) => range(0, sizeM + 1e-6, stepM);
 
-const gridPath = ({arenaWidthM, arenaLengthM}, stepM, projection) =>
-  linePath(projection, [
-    ...multiples(stepM, arenaWidthM).flatMap(x => [
-      {x, y: 0, jump: true},
-      {x, y: arenaLengthM},
-    ]),
-    ...multiples(stepM, arenaLengthM).flatMap(y => [
-      {x: 0, y, jump: true},
-      {x: arenaWidthM, y},
-    ]),
-  ]);
+const courseGridPath = (
+  {arenaWidthM: widthM, arenaLengthM: lengthM},
+  stepM,
+  projection,
+) =>
+  gridPath(
+    projection,
+    {widthM, lengthM},
+    multiples(stepM, widthM),
+    multiples(stepM, lengthM),
+  );
 
 // The middle of the gateway, facing into the arena.
 const entryPose = ({arenaWidthM, arenaLengthM, entry}) =>
@@ -128,12 +128,12 @@ export const groundShapes = (course, projection, sight = EVERYWHERE) => {
     {type: 'path', d: outline, fill: plan.floor},
     {
       type: 'path',
-      d: gridPath(course, 1, projection),
+      d: courseGridPath(course, 1, projection),
       ...stroked(plan.gridFine, finePx),
     },
     {
       type: 'path',
-      d: gridPath(course, 5, projection),
+      d: courseGridPath(course, 5, projection),
       ...stroked(plan.gridBold, finePx),
     },
     {type: 'path', d: outline, ...stroked(plan.ink, 2)},
