@@ -10,7 +10,7 @@ module.exports = {
   },
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|uuid|d3-[a-z]+)/)',
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|uuid|quick-lru|d3-[a-z]+)/)',
   ],
   // A cold Babel cache makes the first test of a file slow.
   testTimeout: 60000,

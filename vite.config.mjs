@@ -35,7 +35,14 @@ export default defineConfig(({command}) => ({
   plugins: [workletsAndJsx],
   define: {global: 'globalThis', __DEV__: command === 'serve'},
   resolve: {
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      // The same icons, drawn without two layers of translation.
+      {
+        find: 'lucide-react-native/icons',
+        replacement: 'lucide-react/dist/esm/icons',
+      },
+    ],
     extensions,
   },
   optimizeDeps: {

@@ -1,20 +1,30 @@
-import {Text} from 'react-native';
+import isString from 'lodash/isString';
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import pickBy from 'lodash/pickBy';
+import {memo} from 'react';
+import {StyleSheet, Text} from 'react-native';
 import {maxTextScale, type} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
 
+const tonesOf = memoize(colours =>
+  StyleSheet.create(mapValues(pickBy(colours, isString), color => ({color}))),
+);
+
 /** `variant` is a key of the theme's `type`, `tone` one of its colours. */
-export const AppText = ({
-  variant = 'body',
-  tone = variant === 'label' ? 'muted' : 'ink',
-  style,
-  ...rest
-}) => {
-  const colours = useColours();
-  return (
+export const AppText = memo(
+  ({
+    variant = 'body',
+    tone = variant === 'label' ? 'muted' : 'ink',
+    style,
+    ...rest
+  }) => (
     <Text
       maxFontSizeMultiplier={maxTextScale(variant)}
-      style={[type[variant], {color: colours[tone]}, style]}
+      style={[variants[variant], tonesOf(useColours())[tone], style]}
       {...rest}
     />
-  );
-};
+  ),
+);
+
+const variants = StyleSheet.create(type);

@@ -3,6 +3,7 @@ import {radius, shadows, space} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
 import {AppText} from './AppText';
 import {Tappable} from './Tappable';
+import {memoControl} from './memoControl';
 
 const LOOKS = {
   primary: {fill: 'accent', edge: 'accent', tone: 'onAccent'},
@@ -11,39 +12,41 @@ const LOOKS = {
   danger: {fill: 'dangerTint', edge: 'dangerTint', tone: 'danger'},
 };
 
-export const Button = ({
-  label,
-  icon: Icon,
-  variant = 'primary',
-  compact = false,
-  style,
-  ...rest
-}) => {
-  const colours = useColours();
-  const {fill, edge, tone} = LOOKS[variant];
-  return (
-    <Tappable
-      label={label}
-      style={[
-        styles.pill,
-        !compact && styles.full,
-        variant === 'primary' && !compact && styles.glow,
-        {backgroundColor: colours[fill], borderColor: colours[edge]},
-        style,
-      ]}
-      {...rest}>
-      {Icon && (
-        <Icon size={compact ? 18 : 20} color={colours[tone]} aria-hidden />
-      )}
-      <AppText
-        variant={compact ? 'control' : 'strong'}
-        tone={tone}
-        style={styles.text}>
-        {label}
-      </AppText>
-    </Tappable>
-  );
-};
+export const Button = memoControl(
+  ({
+    label,
+    icon: Icon,
+    variant = 'primary',
+    compact = false,
+    style,
+    ...rest
+  }) => {
+    const colours = useColours();
+    const {fill, edge, tone} = LOOKS[variant];
+    return (
+      <Tappable
+        label={label}
+        style={[
+          styles.pill,
+          !compact && styles.full,
+          variant === 'primary' && !compact && styles.glow,
+          {backgroundColor: colours[fill], borderColor: colours[edge]},
+          style,
+        ]}
+        {...rest}>
+        {Icon && (
+          <Icon size={compact ? 18 : 20} color={colours[tone]} aria-hidden />
+        )}
+        <AppText
+          variant={compact ? 'control' : 'strong'}
+          tone={tone}
+          style={styles.text}>
+          {label}
+        </AppText>
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   pill: {

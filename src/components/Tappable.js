@@ -1,12 +1,12 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {TOUCH_PX} from '../constants/theme';
+import {PressSurface} from '../services/pressSurface';
 
 /** The base of every control: a role, a label, a thumb-sized target and a pressed look. */
 export const Tappable = ({
   label,
   role = 'button',
   disabled = false,
-  as: Base = Pressable,
   style,
   ...rest
 }) => {
@@ -14,17 +14,12 @@ export const Tappable = ({
     throw new Error('A control needs a label.');
   }
   return (
-    <Base
+    <PressSurface
       role={role}
       aria-label={label}
       aria-disabled={disabled}
       disabled={disabled}
-      style={({pressed}) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, disabled && styles.disabled]}
       {...rest}
     />
   );
@@ -32,6 +27,5 @@ export const Tappable = ({
 
 const styles = StyleSheet.create({
   target: {minWidth: TOUCH_PX, minHeight: TOUCH_PX},
-  pressed: {opacity: 0.6},
   disabled: {opacity: 0.4},
 });

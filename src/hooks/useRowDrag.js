@@ -60,7 +60,8 @@ export const useRowDrag = ({listRef, layout, onMove}) => {
     return {
       ghostY,
       lineY,
-      start: index => {
+      start: id => {
+        const index = layout.indexOf(id);
         const [topPx, footPx] = layout.topsPx().slice(index, index + 2);
         held = {
           index,

@@ -42,6 +42,15 @@ const createRowLayout = (listRef, latestRows, usualHeightPx) => {
     usualHeightPx,
     scrollPx: 0,
     viewPx: 0,
+    indexOf: id => latestRows.current.findIndex(row => row.id === id),
+    /** A row counts as in view until the list has been measured. */
+    isInView: index => {
+      const [topPx, footPx] = topsPx().slice(index, index + 2);
+      return (
+        !layout.viewPx ||
+        !(topPx > layout.scrollPx + layout.viewPx || footPx < layout.scrollPx)
+      );
+    },
     measureRow: (id, heightPx) => {
       // A screen under another one measures nothing in a browser.
       if (heightPx && heightPx !== heightsPx.get(id)) {
@@ -75,10 +84,10 @@ const createRowLayout = (listRef, latestRows, usualHeightPx) => {
         keepWantedInView();
       },
       onContentSizeChange: keepWantedInView,
-      getItemLayout: (rows, index) => {
+      getItemLayout: (ids, index) => {
         const tops = topsPx();
         const offset = tops[Math.min(index, tops.length - 1)];
-        const length = heightsPx.get(rows[index].id) ?? usualHeightPx;
+        const length = heightsPx.get(ids[index]) ?? usualHeightPx;
         return {index, offset, length};
       },
     },

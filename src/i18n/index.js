@@ -1,5 +1,7 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import QuickLRU from 'quick-lru';
 import {initReactI18next} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 import {LANGUAGES} from '../constants/enumerations';
@@ -9,6 +11,8 @@ import es from './es.json';
 import fr from './fr.json';
 import it from './it.json';
 import sv from './sv.json';
+
+const REMEMBERED_TEXTS = 1000;
 
 export const deviceLanguage = () =>
   findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
@@ -23,5 +27,11 @@ i18next.use(initReactI18next).init({
   // React and the sheet writer escape text where it is shown.
   interpolation: {escapeValue: false},
 });
+
+// A redraw asks for the same texts again, and resolving one costs more than drawing it.
+i18next.t = memoize(i18next.t, (key, options) =>
+  JSON.stringify([i18next.language, key, options]),
+);
+i18next.t.cache = new QuickLRU({maxSize: REMEMBERED_TEXTS});
 
 export default i18next;

@@ -1,11 +1,7 @@
-import isEqual from 'lodash/isEqual';
-import {memo} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 
 import {Shapes} from './Shapes';
-
-const Layer = memo(({shapes}) => <Shapes shapes={shapes} />, isEqual);
 
 /**
  * A still picture of `shapes`, or of `layers` of them, each redrawn only when its content
@@ -19,7 +15,7 @@ export const Drawing = ({shapes, layers, widthPx, heightPx, label, style}) => (
       : {'aria-hidden': true})}>
     <Svg width={widthPx} height={heightPx}>
       {layers ? (
-        layers.map((layer, index) => <Layer key={index} shapes={layer} />)
+        layers.map((layer, index) => <Shapes key={index} shapes={layer} />)
       ) : (
         <Shapes shapes={shapes} />
       )}

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import {Circle, G, Path, Rect, Text} from 'react-native-svg';
 
@@ -7,10 +8,10 @@ const toElement = ({type, shapes, text, ...attributes}, index) => {
   const Element = ELEMENTS[type];
   return (
     <Element key={index} {...attributes}>
-      {shapes ? shapes.map(toElement) : text}
+      {shapes ? <Shapes shapes={shapes} /> : text}
     </Element>
   );
 };
 
-/** Draws shapes from `core/drawing` inside an Svg. */
-export const Shapes = memo(({shapes}) => shapes.map(toElement));
+/** Draws shapes from `core/drawing` inside an Svg, redrawing only the groups that changed. */
+export const Shapes = memo(({shapes}) => shapes.map(toElement), isEqual);

@@ -1,11 +1,16 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useImperativeHandle, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import {space} from '../../constants/theme';
 import {useRowDrag} from '../../hooks/useRowDrag';
 import {useRowLayout} from '../../hooks/useRowLayout';
 import {DraggedRow} from './DraggedRow';
+import {RowSlot, RowsContext} from './RowSlot';
 
 const SCREENS_RENDERED = 3;
+
+const idsOf = rows => rows.map(({id}) => id);
+const renderSlot = ({index}) => <RowSlot index={index} />;
 
 /**
  * A virtual list that is reordered by dragging. `renderRow(item, place)` passes `place`
@@ -19,17 +24,26 @@ export const DragList = ({
   renderDragged,
   onMove,
   usualRowPx,
-  header,
+  Header,
   ...rest
 }) => {
   const listRef = useRef(null);
   const {layout, reveal, listProps} = useRowLayout(listRef, data, usualRowPx);
   const {drag, dragged} = useRowDrag({listRef, layout, onMove});
   useImperativeHandle(ref, () => ({reveal}), [reveal]);
+  const ids = useShallow(idsOf)(data);
+  const header = useMemo(
+    () => (
+      <View onLayout={layout.measureHeader}>
+        <Header />
+      </View>
+    ),
+    [layout, Header],
+  );
 
-  const renderItem = ({item, index}) =>
-    renderRow(item, {
-      id: item.id,
+  const rowAt = index =>
+    renderRow(data[index], {
+      id: ids[index],
       index,
       drag,
       isDragged: dragged?.index === index,
@@ -38,23 +52,24 @@ export const DragList = ({
 
   return (
     <View style={styles.box}>
-      <FlatList
-        ref={listRef}
-        data={data}
-        renderItem={renderItem}
-        initialNumToRender={6}
-        maxToRenderPerBatch={6}
-        // The row under the finger must stay mounted, however far it is dragged.
-        windowSize={SCREENS_RENDERED + 2 * (dragged?.screens ?? 0)}
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <View onLayout={layout.measureHeader}>{header}</View>
-        }
-        contentContainerStyle={styles.content}
-        {...listProps}
-        {...rest}
-      />
+      <RowsContext value={{rowAt, isInView: layout.isInView}}>
+        <FlatList
+          ref={listRef}
+          data={ids}
+          keyExtractor={String}
+          renderItem={renderSlot}
+          initialNumToRender={6}
+          maxToRenderPerBatch={6}
+          // The row under the finger must stay mounted, however far it is dragged.
+          windowSize={SCREENS_RENDERED + 2 * (dragged?.screens ?? 0)}
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.content}
+          {...listProps}
+          {...rest}
+        />
+      </RowsContext>
       {dragged && (
         <DraggedRow drag={drag}>{renderDragged(dragged.index)}</DraggedRow>
       )}

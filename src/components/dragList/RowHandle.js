@@ -3,12 +3,10 @@ import {memo, useDeferredValue, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {TOUCH_PX, colours} from '../../constants/theme';
-import {useLatest} from '../../hooks/useLatest';
 import {preventFlings} from '../../services/canvasHost';
 
 // Hidden from screen readers, whose users have "Move up" and "Move down".
-const LiveHandle = ({index, drag}) => {
-  const latestIndex = useLatest(index);
+const LiveHandle = ({id, drag}) => {
   const view = useRef(null);
   useEffect(() => preventFlings(view.current), []);
   const config = useMemo(() => {
@@ -19,11 +17,11 @@ const LiveHandle = ({index, drag}) => {
       onBegin: ({absoluteY}) => {
         downY = absoluteY;
       },
-      onActivate: () => drag.start(latestIndex.current),
+      onActivate: () => drag.start(id),
       onUpdate: ({absoluteY}) => drag.move(absoluteY - downY),
       onDeactivate: ({canceled}) => drag.end(canceled),
     };
-  }, [drag, latestIndex]);
+  }, [drag, id]);
 
   return (
     <GestureDetector gesture={usePanGesture(config)}>

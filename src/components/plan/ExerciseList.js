@@ -18,7 +18,7 @@ const Row = memo(
       <ExerciseRow
         exercise={exercise}
         number={place.index + 1}
-        control={<RowHandle index={place.index} drag={place.drag} />}
+        control={<RowHandle id={place.id} drag={place.drag} />}
         onEdit={onEdit}
       />
     </DragRow>
@@ -26,9 +26,20 @@ const Row = memo(
   isEqual,
 );
 
+const Heading = memo(() => (
+  <View style={styles.header}>
+    <TitleInput />
+    <PlanSummary />
+  </View>
+));
+
+const NoExercises = () => {
+  const {t} = useTranslation();
+  return <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />;
+};
+
 /** The plan's title, summary and exercises, scrolling together. */
 export const ExerciseList = memo(({ref, exercises, onEdit}) => {
-  const {t} = useTranslation();
   const {move} = useExerciseEdits();
   return (
     <DragList
@@ -43,15 +54,8 @@ export const ExerciseList = memo(({ref, exercises, onEdit}) => {
       renderDragged={index => (
         <ExerciseRow exercise={exercises[index]} number={index + 1} selected />
       )}
-      header={
-        <View style={styles.header}>
-          <TitleInput />
-          <PlanSummary />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState title={t('plan.emptyTitle')} body={t('plan.emptyBody')} />
-      }
+      Header={Heading}
+      ListEmptyComponent={NoExercises}
     />
   );
 });

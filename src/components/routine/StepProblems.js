@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
 import {describeProblem, fixesFor} from '../../core/routines';
-import {usePatchRoutine, useRoutine} from '../../hooks/useRoutine';
+import {usePatchRoutine} from '../../hooks/useRoutine';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 
-const Problem = ({problem}) => {
+const Problem = ({problem, routine}) => {
   const {t} = useTranslation();
-  const routine = useRoutine();
+
   const patch = usePatchRoutine();
   const fixes = useMemo(
     () => fixesFor(problem, routine, routine.ride),
@@ -49,10 +49,10 @@ const Problem = ({problem}) => {
 };
 
 /** A step's faults and advice, each with its one-tap fixes. */
-export const StepProblems = ({problems, style}) => (
+export const StepProblems = ({problems, routine, style}) => (
   <View style={[styles.list, style]}>
     {problems.map(problem => (
-      <Problem key={problem.code} problem={problem} />
+      <Problem key={problem.code} problem={problem} routine={routine} />
     ))}
   </View>
 );

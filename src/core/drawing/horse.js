@@ -150,7 +150,7 @@ export function horseShape(
   },
 ) {
   const body = drawHorse(pose, detail);
-  const paths = {...drawLegs(pose), ...body.paths};
+  const paths = {...(detail !== 'plain' && drawLegs(pose)), ...body.paths};
   const {x, y, deg} = placeHorse(pose, projection);
   const scale = (projection.pxPerM * enlarge) / MM_PER_M;
   return {

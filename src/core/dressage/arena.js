@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import {between, distance} from './geometry';
 
 export const ARENA_WIDTH_M = 20;
@@ -99,14 +101,15 @@ const POINTS = {'20x40': pointsIn('20x40'), '20x60': pointsIn('20x60')};
 export const pointOf = (name, arena) => POINTS[arena].get(name) ?? null;
 
 /** The arena's letters: [{name, x, y, onWall}]. */
-export const lettersOf = arena =>
+export const lettersOf = memoize(arena =>
   lettersIn(LAYOUTS[arena]).map(letter => ({
     ...letter,
     onWall: inwardDeg(letter, arena) !== null,
-  }));
+  })),
+);
 
 /** Every point that a user can tap: [{name, x, y, kind}], letters first. */
-export function tappablePoints(arena) {
+export const tappablePoints = memoize(arena => {
   const {columns} = LAYOUTS[arena];
   const named = kind => name => ({name, ...pointOf(name, arena), kind});
   const betweenLetters = columns.flatMap(column =>
@@ -122,7 +125,7 @@ export function tappablePoints(arena) {
     ...betweenLetters.map(named('between')),
     ...[...onQuarterLines, ...QUARTER_LINE_ENDS].map(named('quarter-line')),
   ];
-}
+});
 
 /** The same point on the other side of the centre line. */
 export const mirrorPointName = name =>

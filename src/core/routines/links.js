@@ -72,8 +72,8 @@ export function flows(steps, {before, arena}) {
   });
 }
 
-/** Groups of possible links, the group that a rider would choose first. */
-function candidateLinks(earlier, next, {exit, entry}, {before, arena}) {
+/** Groups of possible links, the likeliest first. Each is worked out only if asked for. */
+function* candidateLinks(earlier, next, {exit, entry}, {before, arena}) {
   const [start, goal] = [endOf(last(earlier)), next.from];
   const {gait, variant} = paceAfter(earlier, each =>
     ['collected', 'working'].includes(each),
@@ -106,12 +106,10 @@ function candidateLinks(earlier, next, {exit, entry}, {before, arena}) {
     (exit !== start || entry !== goal) &&
     offDeg(pointOf(start, arena), pointOf(goal, arena), facingDeg(before)) <=
       STRAIGHT_ON_DEG;
-  return [
-    isStraightOn ? [stepsThrough(model, start, [goal])] : [],
-    (before.rein ? [before.rein] : SIDES).map(round),
-    SIDES.map(round),
-    SIDES.flatMap(changingRein),
-  ];
+  yield isStraightOn ? [stepsThrough(model, start, [goal])] : [];
+  yield (before.rein ? [before.rein] : SIDES).map(round);
+  yield before.rein ? [round(otherSide(before.rein))] : [];
+  yield SIDES.flatMap(changingRein);
 }
 
 /**
@@ -140,15 +138,15 @@ export function linkBetween(earlier, next, place) {
   const lengthM = link => sumBy(link, step => timeStep(step, place).lengthM);
   const firstInto = following => {
     for (const way of ways) {
-      const found = candidateLinks(earlier, next, way, place)
-        .flatMap(links => sortBy(links, lengthM))
-        .find(
+      for (const links of candidateLinks(earlier, next, way, place)) {
+        const found = sortBy(links, lengthM).find(
           link =>
             flows([...link, ...following], place) &&
             joinsUp([last(earlier), ...link, ...following], arena),
         );
-      if (found) {
-        return found;
+        if (found) {
+          return found;
+        }
       }
     }
     return null;

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import {palettes} from '../../constants/stageTheme';
 import {
   arenaLayers,
@@ -16,6 +17,7 @@ const JUST_BEFORE_SEC = 0.5;
 const GHOST_EVERY_M = 9;
 
 const FAINT = {widthPx: 1.5, opacity: 0.4};
+const OVERVIEW = {widthPx: 1.5, opacity: 0.8};
 const BOLD = {widthPx: 2.5};
 
 function horsesOn(ride, index, atEnd) {
@@ -29,17 +31,27 @@ function horsesOn(ride, index, atEnd) {
   return (ghosts.length ? ghosts : [poseAt(ride, sec)]).map(pose => ({pose}));
 }
 
+/** The whole routine as one line for each gait. */
+function linesByGait(ride) {
+  const lines = ride.steps
+    .slice(0, OVERVIEW_STEPS)
+    .map(({gait}, index) => ({gait, points: riddenLine(ride, index)}));
+  return Object.entries(groupBy(lines, 'gait')).map(([gait, own]) => ({
+    gait,
+    points: own.flatMap(({points}) =>
+      points.length > 1 ? [{...points[0], jump: true}, ...points.slice(1)] : [],
+    ),
+    ...OVERVIEW,
+  }));
+}
+
 /**
  * The layers of the arena with one step between its fainter neighbours. With
  * `ridesOn` the horse has ridden that step and waits for the next. No index gives an overview.
  */
 export function routineLayers({layout, steps, ride, index, ridesOn, isPicker}) {
   if (index === null) {
-    const lines = steps
-      .slice(0, OVERVIEW_STEPS)
-      .flatMap((step, each) =>
-        stepLine(ride, each, {widthPx: 1.5, opacity: 0.7}),
-      );
+    const lines = linesByGait(ride);
     return arenaLayers({layout, palette, lines, hasLetters: !isPicker});
   }
   const names = steps[index] ? pointNamesOf(steps[index]) : [];

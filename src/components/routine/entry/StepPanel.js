@@ -46,7 +46,8 @@ const Buttons = memo(({isWhole, index, actions}) => {
  */
 export const StepPanel = ({entry: {step, index, actions}, children}) => {
   const {t} = useTranslation();
-  const {ride} = useRoutine();
+  const routine = useRoutine();
+  const {ride} = routine;
   const [showsMore, setShowsMore] = useState(false);
   const planned = step.to ? ride.steps[index] : null;
   const words = describeStep(step, planned, t);
@@ -99,7 +100,11 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
       </View>
       <FieldScroller
         urgent={planned?.sound === false}
-        notices={problems.length > 0 && <StepProblems problems={problems} />}>
+        notices={
+          problems.length > 0 && (
+            <StepProblems problems={problems} routine={routine} />
+          )
+        }>
         {step.movementKey === 'custom' && (
           <Button
             compact

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES} from '../../../constants/enumerations';
@@ -65,7 +65,8 @@ const Bars = memo(({totals}) => {
 }, isEqual);
 
 export const LateralBalance = () => {
-  const routine = useRoutine();
+  // It lies below the last step, so an edit need not wait for it.
+  const routine = useDeferredValue(useRoutine());
   const totals = lateralMetres(routine, routine.ride);
   return totals.length ? <Bars totals={totals} /> : null;
 };

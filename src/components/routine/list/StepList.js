@@ -13,9 +13,16 @@ import {StepRow} from './StepRow';
 
 const USUAL_ROW_PX = 68;
 
-export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
+const NoSteps = () => {
   const {t} = useTranslation();
-  const {steps, ride} = useRoutine();
+  return (
+    <EmptyState title={t('routine.emptyTitle')} body={t('routine.emptyBody')} />
+  );
+};
+
+export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
+  const routine = useRoutine();
+  const {steps, ride} = routine;
   const list = useRef(null);
   const problems = useMemo(() => groupBy(ride.problems, 'stepIndex'), [ride]);
   const [menuIndex, setMenuIndex] = useState(null);
@@ -33,12 +40,12 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
         step={step}
         place={place}
         planned={{side, rein, lead, seconds, sound}}
-        problems={isOpen ? undefined : problems[index]}
+        trouble={
+          !isOpen && problems[index] && {problems: problems[index], routine}
+        }
         isSelected={isSelected}
         showsActions={isSelected && !panel}
-
         onPress={panel || isSelected ? actions.edit : actions.select}
-
         onMenu={setMenuIndex}
         actions={actions}
       />
@@ -62,16 +69,9 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
             planned={ride.steps[index]}
           />
         )}
-        header={<RoutineSettings />}
-        ListEmptyComponent={
-          panel ? null : (
-            <EmptyState
-              title={t('routine.emptyTitle')}
-              body={t('routine.emptyBody')}
-            />
-          )
-        }
-        ListFooterComponent={panel ? null : <LateralBalance />}
+        Header={RoutineSettings}
+        ListEmptyComponent={panel ? null : NoSteps}
+        ListFooterComponent={panel ? null : LateralBalance}
       />
       {steps[menuIndex] && (
         <StepMenu

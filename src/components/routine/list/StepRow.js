@@ -11,7 +11,7 @@ const Row = ({
   step,
   place,
   planned,
-  problems,
+  trouble,
   isSelected,
   showsActions,
   onPress,
@@ -26,8 +26,8 @@ const Row = ({
       selected={isSelected}
       aria-current={isSelected}
       onPress={() => onPress(place.index)}
-      control={<RowHandle index={place.index} drag={place.drag} />}>
-      {problems && <StepProblems problems={problems} style={styles.problems} />}
+      control={<RowHandle id={place.id} drag={place.drag} />}>
+      {trouble && <StepProblems {...trouble} style={styles.problems} />}
       {showsActions && (
         <StepActions index={place.index} actions={actions} onMenu={onMenu} />
       )}

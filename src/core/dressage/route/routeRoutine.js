@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import {inwardDeg, pointOf} from '../arena';
 import {bearingDeg, distance} from '../geometry';
 import {movementOf} from '../movements';
@@ -42,13 +44,32 @@ function headingAfter(routine, index) {
   return null;
 }
 
+// An edit leaves most steps, and the way that the horse comes to them, as they were.
+const lastRoutes = new WeakMap();
+
+function routeAt(routine, index, before) {
+  const step = routine.steps[index];
+  const causes = [before, routine.arena, routine.pacePercent];
+  const last = lastRoutes.get(step);
+  if (last?.causes.every((cause, at) => isEqual(cause, causes[at]))) {
+    return last.route;
+  }
+  let looksAhead = false;
+  const route = routeStep(step, before, routine, () => {
+    looksAhead = true;
+    return headingAfter(routine, index);
+  });
+  route.before = before;
+  if (!looksAhead) {
+    lastRoutes.set(step, {causes, route});
+  }
+  return route;
+}
+
 export function routeRoutine(routine) {
   let before = null;
   return routine.steps.map((step, index) => {
-    const route = routeStep(step, before, routine, () =>
-      headingAfter(routine, index),
-    );
-    route.before = before;
+    const route = routeAt(routine, index, before);
     before = route.end;
     return route;
   });
