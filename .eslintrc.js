@@ -6,6 +6,15 @@ const barrels = ['lodash', 'lucide-react-native'].map(name => ({
   message: 'Metro does not tree-shake: import one function or icon at a time.',
 }));
 
+const slowImports = [
+  ...barrels,
+  {
+    name: 'react-i18next',
+    importNames: ['useTranslation'],
+    message: 'Take it from hooks/useTranslation.',
+  },
+];
+
 const mayNotImport = (folder, above, packages = []) => ({
   files: [`src/${folder}/**`],
   excludedFiles: ['**/__tests__/**'],
@@ -13,7 +22,7 @@ const mayNotImport = (folder, above, packages = []) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: barrels,
+        paths: slowImports,
         patterns: [
           {
             group: [...above.map(layer => `**/${layer}/**`), ...packages],
@@ -70,7 +79,7 @@ module.exports = {
       files: ['App.js', 'index.js', 'src/**'],
       rules: {
         'no-console': 'error',
-        'no-restricted-imports': ['error', {paths: barrels}],
+        'no-restricted-imports': ['error', {paths: slowImports}],
         'no-restricted-globals': [
           'error',
           ...missingGlobals.map(name => ({name, message})),

@@ -5,7 +5,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import Settings from 'lucide-react-native/icons/settings';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -14,8 +13,10 @@ import {
 } from 'react-native-safe-area-context';
 import {CrashBoundary} from './src/components/CrashBoundary';
 import {TabPage} from './src/components/TabPage';
+import {Tappable} from './src/components/Tappable';
 import {Toast} from './src/components/Toast';
 import {colours, fonts, stageColours} from './src/constants/theme';
+import {TranslationProvider, useTranslation} from './src/hooks/useTranslation';
 import {CourseEditorScreen} from './src/screens/CourseEditorScreen';
 import {ExportScreen} from './src/screens/ExportScreen';
 import {FollowPlanScreen} from './src/screens/FollowPlanScreen';
@@ -35,6 +36,17 @@ const Tabs = createBottomTabNavigator();
 
 const guarded = ({children}) => <CrashBoundary>{children}</CrashBoundary>;
 const asTab = ({children}) => <TabPage>{children}</TabPage>;
+// The bar's own button redraws for each frame of a fade that it does not show.
+const tabButton = ({role, onPress, style, children, ...aria}) => (
+  <Tappable
+    label={aria['aria-label']}
+    role={role}
+    aria-selected={aria['aria-selected']}
+    onPress={onPress}
+    style={style}>
+    {children}
+  </Tappable>
+);
 const iconOf =
   Icon =>
   ({color}) => <Icon size={22} color={color} aria-hidden />;
@@ -44,6 +56,7 @@ const Home = () => {
   const insets = useSafeAreaInsets();
   const tab = (key, Icon) => ({
     title: t(`tabs.${key}`),
+    tabBarAccessibilityLabel: t(`tabs.${key}`),
     tabBarIcon: iconOf(Icon),
   });
   return (
@@ -52,6 +65,7 @@ const Home = () => {
       screenOptions={{
         lazy: false,
         headerShown: false,
+        tabBarButton: tabButton,
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: stageColours.ink,
         tabBarInactiveTintColor: stageColours.muted,
@@ -89,39 +103,41 @@ export const App = () => {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        {isReady && (
-          <NavigationContainer
-            linking={browserHistory}
-            documentTitle={{enabled: false}}>
-            <Pages.Navigator
-              screenLayout={guarded}
-              screenOptions={{headerShown: false}}>
-              <Pages.Screen name="Home" component={Home} />
-              <Pages.Screen
-                name="CourseEditor"
-                component={CourseEditorScreen}
-                options={NO_SWIPE_BACK}
-              />
-              <Pages.Screen
-                name="RoutineEditor"
-                component={RoutineEditorScreen}
-              />
-              <Pages.Screen name="PlanEditor" component={PlanEditorScreen} />
-              <Pages.Screen name="FollowPlan" component={FollowPlanScreen} />
-              <Pages.Screen
-                name="Simulation"
-                component={SimulationScreen}
-                options={NO_SWIPE_BACK}
-              />
-              <Pages.Screen
-                name="LateralGuide"
-                component={LateralGuideScreen}
-              />
-              <Pages.Screen name="Export" component={ExportScreen} />
-            </Pages.Navigator>
-          </NavigationContainer>
-        )}
-        <Toast />
+        <TranslationProvider>
+          {isReady && (
+            <NavigationContainer
+              linking={browserHistory}
+              documentTitle={{enabled: false}}>
+              <Pages.Navigator
+                screenLayout={guarded}
+                screenOptions={{headerShown: false}}>
+                <Pages.Screen name="Home" component={Home} />
+                <Pages.Screen
+                  name="CourseEditor"
+                  component={CourseEditorScreen}
+                  options={NO_SWIPE_BACK}
+                />
+                <Pages.Screen
+                  name="RoutineEditor"
+                  component={RoutineEditorScreen}
+                />
+                <Pages.Screen name="PlanEditor" component={PlanEditorScreen} />
+                <Pages.Screen name="FollowPlan" component={FollowPlanScreen} />
+                <Pages.Screen
+                  name="Simulation"
+                  component={SimulationScreen}
+                  options={NO_SWIPE_BACK}
+                />
+                <Pages.Screen
+                  name="LateralGuide"
+                  component={LateralGuideScreen}
+                />
+                <Pages.Screen name="Export" component={ExportScreen} />
+              </Pages.Navigator>
+            </NavigationContainer>
+          )}
+          <Toast />
+        </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ErrorBoundary} from 'react-error-boundary';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../hooks/useTranslation';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';

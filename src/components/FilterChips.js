@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../constants/theme';
+import {useTranslation} from '../hooks/useTranslation';
 import {Chip} from './Chip';
 import {ChipGroup} from './ChipGroup';
 import {Sheet} from './Sheet';

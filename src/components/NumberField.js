@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {parseNumber} from '../core/typedValues';
+import {useTranslation} from '../hooks/useTranslation';
 import {formatNumber} from '../i18n/formats';
 import {ValueField} from './ValueField';
 

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -9,6 +8,7 @@ import {
   stageColours,
 } from '../constants/theme';
 import {ColoursContext} from '../hooks/useColours';
+import {useTranslation} from '../hooks/useTranslation';
 import {useSaveStore} from '../stores/saveQueue';
 import {Notice} from './Notice';
 

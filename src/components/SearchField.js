@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {radius, space, type} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
+import {useTranslation} from '../hooks/useTranslation';
 import {IconButton} from './IconButton';
 
 export const SearchField = ({label, value, onChangeText, style}) => {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {radius, space, type} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
+import {useTranslation} from '../hooks/useTranslation';
 import {AppText} from './AppText';
 import {Labelled} from './Labelled';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {LIMITS} from '../constants/limits';
 import {formatClock, parseSeconds} from '../core/typedValues';
+import {useTranslation} from '../hooks/useTranslation';
 import {ValueField} from './ValueField';
 
 /** `value` is whole seconds. */

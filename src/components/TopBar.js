@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../constants/theme';
+import {useTranslation} from '../hooks/useTranslation';
 import {IconButton} from './IconButton';
 
 /** The back button, with `children` at the right. */

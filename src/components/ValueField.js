@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useLatest} from '../hooks/useLatest';
+import {useTranslation} from '../hooks/useTranslation';
 import {showToast} from '../stores/toastStore';
 import {TextField} from './TextField';
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ARENAS, FOCUSES, KINDS, LEVELS} from '../constants/enumerations';
 import {formatArena} from '../i18n/formats';
+import {useTranslation} from './useTranslation';
 
 /** The shared enumerations as `{value, label}` options. */
 export const useChoices = () => {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import {LIMITS} from '../constants/limits';
@@ -18,6 +17,7 @@ import {
   removeObstacle,
 } from '../core/course/obstacleEdits';
 import {showToast} from '../stores/toastStore';
+import {useTranslation} from './useTranslation';
 
 const IDLE = {libraryOpen: false, draft: null, selectedId: null, shown: false};
 

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {builtInRoutine} from '../core/guide';
 import {addCopy} from '../stores/libraryStore';
 import {showToast} from '../stores/toastStore';
 import {useOpenEditor} from './useOpenEditor';
+import {useTranslation} from './useTranslation';
 
 /** Plays a built-in exercise, or copies it into the Library, by its key. */
 export const useExerciseActions = () => {

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {hideToast, showToast, useToastStore} from '../stores/toastStore';
 import {useLatest} from './useLatest';
+import {useTranslation} from './useTranslation';
 
 // A small file is out before the second half of a double tap lands.
 const DOUBLE_TAP_MS = 700;

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isLinkable, linkedBuiltInRoutine} from '../core/plans';
 import {useOpenEditor} from './useOpenEditor';
 import {useLibraryStore} from '../stores/libraryStore';
+import {useTranslation} from './useTranslation';
 
 /**
  * What an exercise links to, as `{kind, title, open}` with a built-in `routine`

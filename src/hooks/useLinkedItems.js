@@ -1,10 +1,10 @@
 import identity from 'lodash/identity';
 import uniq from 'lodash/uniq';
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {linkedIdsOf} from '../core/library';
 import {linkedBuiltInRoutine} from '../core/plans';
 import {readItems} from '../stores/exportItems';
+import {useTranslation} from './useTranslation';
 
 const NO_LINKS = {status: 'ready', saved: [], linked: new Map(), damaged: 0};
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {describeRefusal} from '../i18n/describeRefusal';
 import {pickFile} from '../services/pickFile';
 import {importItems} from '../stores/importItems';
 import {showToast} from '../stores/toastStore';
 import {useOpenEditor} from './useOpenEditor';
+import {useTranslation} from './useTranslation';
 
 /** `progress` runs from 0 to 1 while a file is being opened, and is null otherwise. */
 export const useOpenFile = () => {

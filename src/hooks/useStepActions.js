@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {moveEntry} from '../core/lists';
 import {repeatMirrored, spliceSteps} from '../core/routines';
 import {showToast} from '../stores/toastStore';
 import {useDocumentActions} from './useDocument';
 import {usePatchRoutine} from './useRoutine';
+import {useTranslation} from './useTranslation';
 
 /** What can be done to the step at an index. The functions never change. */
 export const useStepActions = entryActions => {

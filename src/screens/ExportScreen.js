@@ -1,6 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
 import {useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
   ScrollView,
@@ -26,6 +25,7 @@ import {layOutSheet, linkedDesigns, safeName} from '../core/sheets';
 import {useExport} from '../hooks/useExport';
 import {useExportOptions} from '../hooks/useExportOptions';
 import {useLinkedItems} from '../hooks/useLinkedItems';
+import {useTranslation} from '../hooks/useTranslation';
 import {prepareDesignFiles, preparePdf, preparePng} from '../services/export';
 
 // The top bar, the options and the action bar; the preview takes the rest.

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Screen} from '../components/Screen';
 import {TopBar} from '../components/TopBar';
 import {Choice, CompareTab, ExercisesTab, LearnTab} from '../components/guide';
 import {pairFor, topicKeyFor} from '../core/guide';
+import {useTranslation} from '../hooks/useTranslation';
 
 const TABS = ['learn', 'compare', 'exercises'];
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
@@ -11,6 +10,7 @@ import {
   OpenFileButton,
 } from '../components/library';
 import {useOpenEditor} from '../hooks/useOpenEditor';
+import {useTranslation} from '../hooks/useTranslation';
 import {loadLibrary, useLibraryStore} from '../stores/libraryStore';
 
 export const LibraryScreen = () => {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
@@ -14,6 +13,7 @@ import {BackupButton} from '../components/export';
 import {LANGUAGES} from '../constants/enumerations';
 import {space} from '../constants/theme';
 import {useChoices} from '../hooks/useChoices';
+import {useTranslation} from '../hooks/useTranslation';
 import {deleteAllData} from '../stores/libraryStore';
 import {changeSettings, useSettingsStore} from '../stores/settingsStore';
 import {showToast} from '../stores/toastStore';

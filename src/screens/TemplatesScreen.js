@@ -1,5 +1,4 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {AppText} from '../components/AppText';
@@ -11,7 +10,19 @@ import {space} from '../constants/theme';
 import {findTemplates, planFromTemplate} from '../core/plans';
 import {useChoices} from '../hooks/useChoices';
 import {useOpenEditor} from '../hooks/useOpenEditor';
+import {useTranslation} from '../hooks/useTranslation';
 import {addCopy} from '../stores/libraryStore';
+
+const CARDS_IN_VIEW = 4;
+
+// Keyed by place, a filter rewrites the cards in view, and those below a moment later.
+const placeOf = (template, index) => String(index);
+const CardInPlace = ({template, isInView, onOpen}) => {
+  const before = useDeferredValue(template);
+  return (
+    <TemplateCard template={isInView ? template : before} onOpen={onOpen} />
+  );
+};
 
 export const TemplatesScreen = () => {
   const {t} = useTranslation();
@@ -36,7 +47,13 @@ export const TemplatesScreen = () => {
     setChosen(values);
   }, []);
   const renderCard = useCallback(
-    ({item}) => <TemplateCard template={item} onOpen={setPreviewed} />,
+    ({item, index}) => (
+      <CardInPlace
+        template={item}
+        isInView={index < CARDS_IN_VIEW}
+        onOpen={setPreviewed}
+      />
+    ),
     [],
   );
   const copyToPlan = () => {
@@ -60,8 +77,9 @@ export const TemplatesScreen = () => {
         data={found}
         renderItem={renderCard}
         ListHeaderComponent={GuideEntry}
-        initialNumToRender={4}
-        maxToRenderPerBatch={4}
+        keyExtractor={placeOf}
+        initialNumToRender={CARDS_IN_VIEW}
+        maxToRenderPerBatch={2}
         windowSize={3}
         contentContainerStyle={styles.cards}
         style={styles.list}

@@ -1,10 +1,10 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {colours, radius, space} from '../../constants/theme';
 import {useCourseGesture} from '../../hooks/useCourseGesture';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
 import {Readout} from './canvas/Readout';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {courseDiagram} from '../../core/course';
 import {fitCamera} from '../../core/course/camera';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Drawing} from '../arena/Drawing';
 
 /** A whole course as a still picture, with the arena's long side across the screen. */

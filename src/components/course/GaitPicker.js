@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {MOVING_GAITS} from '../../constants/enumerations';
 import {withGait} from '../../core/course/lineEdits';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SegmentedControl} from '../SegmentedControl';
 
 export const GaitPicker = ({line, onChange, ...rest}) => {

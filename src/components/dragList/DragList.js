@@ -15,7 +15,7 @@ const renderSlot = ({index}) => <RowSlot index={index} />;
 /**
  * A virtual list that is reordered by dragging. `renderRow(item, place)` passes `place`
  * to a DragRow and a RowHandle; `renderDragged(index)` draws the copy under the finger.
- * Its ref has `reveal(index)`.
+ * Keep `header` the same element, or each edit redraws the list. Its ref has `reveal(index)`.
  */
 export const DragList = ({
   ref,
@@ -24,7 +24,7 @@ export const DragList = ({
   renderDragged,
   onMove,
   usualRowPx,
-  Header,
+  header,
   ...rest
 }) => {
   const listRef = useRef(null);
@@ -32,13 +32,9 @@ export const DragList = ({
   const {drag, dragged} = useRowDrag({listRef, layout, onMove});
   useImperativeHandle(ref, () => ({reveal}), [reveal]);
   const ids = useShallow(idsOf)(data);
-  const header = useMemo(
-    () => (
-      <View onLayout={layout.measureHeader}>
-        <Header />
-      </View>
-    ),
-    [layout, Header],
+  const measuredHeader = useMemo(
+    () => <View onLayout={layout.measureHeader}>{header}</View>,
+    [layout, header],
   );
 
   const rowAt = index =>
@@ -64,7 +60,7 @@ export const DragList = ({
           windowSize={SCREENS_RENDERED + 2 * (dragged?.screens ?? 0)}
           removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={header}
+          ListHeaderComponent={measuredHeader}
           contentContainerStyle={styles.content}
           {...listProps}
           {...rest}

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {LIMITS} from '../../constants/limits';
 import {useChoices} from '../../hooks/useChoices';
 import {useDocument, useDocumentActions} from '../../hooks/useDocument';
 import {useTextOfDocument} from '../../hooks/useTextOfDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ChipGroup} from '../ChipGroup';
 import {Sheet} from '../Sheet';
 import {TextField} from '../TextField';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DocumentContext} from '../../hooks/useDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {openDocument} from '../../stores/documentStore';
 import {hideToast} from '../../stores/toastStore';
@@ -37,18 +37,16 @@ export const DocumentGate = ({kind, id, children}) => {
     return <DocumentContext value={document}>{children}</DocumentContext>;
   }
   return (
-    <Screen>
-      {error && (
-        <>
-          <TopBar />
-          <EmptyState
-            title={t('document.cannotOpen')}
-            body={t('document.keptAsIs', {
-              cause: describeRefusal(error, 'document.unreadable'),
-            })}
-          />
-        </>
-      )}
-    </Screen>
+    error && (
+      <Screen>
+        <TopBar />
+        <EmptyState
+          title={t('document.cannotOpen')}
+          body={t('document.keptAsIs', {
+            cause: describeRefusal(error, 'document.unreadable'),
+          })}
+        />
+      </Screen>
+    )
   );
 };

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {LIMITS} from '../../constants/limits';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../constants/theme';
 import {useDocumentActions} from '../../hooks/useDocument';
 import {useTextOfDocument} from '../../hooks/useTextOfDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 const LARGE_UP_TO_CHARS = 20;

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {ORIENTATIONS, PAPERS} from '../../core/sheets';
 import {useExportOptions} from '../../hooks/useExportOptions';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {SegmentedControl} from '../SegmentedControl';

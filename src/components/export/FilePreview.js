@@ -1,8 +1,8 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {useColours} from '../../hooks/useColours';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 /** Stands in the preview's place for a design file, which has no pages. */

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralFigures} from '../../core/playback';
 import {movementName} from '../../core/routines';
 import {useLoopSec} from '../../hooks/useLoopSec';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Figures} from '../Figures';
 import {HeadOn} from '../simulation';

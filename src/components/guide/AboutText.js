@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {LATERAL_EXERCISES} from '../../core/guide';
 import {useExerciseActions} from '../../hooks/useExerciseActions';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {ListRow} from '../ListRow';
 import {HoofLegend} from '../simulation';

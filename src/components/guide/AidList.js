@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {AIDS, insideOf, sideOfAid} from '../../core/guide';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {ListRow} from '../ListRow';
 

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palettes} from '../../constants/stageTheme';
 import {SIDES} from '../../constants/enumerations';
@@ -7,6 +6,7 @@ import {space} from '../../constants/theme';
 import {aidShapes, insideOf} from '../../core/guide';
 import {movementName} from '../../core/routines';
 import {useLoopSec} from '../../hooks/useLoopSec';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Shapes} from '../arena';
 import {LoopingHorse} from './LoopingHorse';

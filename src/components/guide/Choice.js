@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTranslation} from '../../hooks/useTranslation';
 import {SegmentedControl} from '../SegmentedControl';
 
 /** A segmented control over `values`, each named by its key in the text group `names`. */

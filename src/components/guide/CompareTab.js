@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {
   confusedPairs,
   confusionOf,
@@ -7,6 +6,7 @@ import {
 } from '../../core/guide';
 import {movementName} from '../../core/routines';
 import {useStrideLoop} from '../../hooks/useStrideLoop';
+import {useTranslation} from '../../hooks/useTranslation';
 import {TopicStrip} from './TopicStrip';
 import {Choice} from './Choice';
 import {FactTable} from './FactTable';

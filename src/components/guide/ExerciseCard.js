@@ -1,13 +1,13 @@
 import Copy from 'lucide-react-native/icons/copy-plus';
 import Play from 'lucide-react-native/icons/play';
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palettes} from '../../constants/stageTheme';
 import {space} from '../../constants/theme';
 import {builtInRoutine, exerciseDiagram} from '../../core/guide';
 import {formatClock} from '../../core/typedValues';
 import {useExerciseActions} from '../../hooks/useExerciseActions';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatArena} from '../../i18n/formats';
 import {AppText} from '../AppText';
 import {Button} from '../Button';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../../constants/theme';
 import {LATERAL_EXERCISES} from '../../core/guide';
 import {useSize} from '../../hooks/useSize';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {ExerciseCard} from './ExerciseCard';
 

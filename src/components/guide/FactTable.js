@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {topicOf} from '../../core/guide';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {topicOf} from '../../core/guide';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ChipGroup} from '../ChipGroup';
 import {Passage} from './Passage';
 

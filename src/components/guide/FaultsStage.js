@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, stageColours} from '../../constants/theme';
 import {demonstrate} from '../../core/guide';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {PairStage} from './PairStage';
 

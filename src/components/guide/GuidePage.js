@@ -1,11 +1,11 @@
 import clamp from 'lodash/clamp';
 import {useImperativeHandle, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, stageColours} from '../../constants/theme';
 import {useSize} from '../../hooks/useSize';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 const STAGE_PX = {min: 266, max: 440, shareOfPage: 0.43};

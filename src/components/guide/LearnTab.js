@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES} from '../../constants/enumerations';
 import {space} from '../../constants/theme';
 import {demonstrate, gaitsFor, topicOf} from '../../core/guide';
 import {describeStep} from '../../core/routines';
 import {useStrideLoop} from '../../hooks/useStrideLoop';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {AboutStage} from './AboutStage';
 import {AboutText} from './AboutText';

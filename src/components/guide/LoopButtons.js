@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Snail from 'lucide-react-native/icons/snail';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../IconButton';
 
 export const LoopButtons = ({loop}) => {

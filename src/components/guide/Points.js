@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, stageColours} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 /** The numbered texts under `textKey`, as steps to take or, with `ticks`, as a checklist. */

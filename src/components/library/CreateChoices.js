@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {KINDS} from '../../constants/enumerations';
 import {colours, space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ListRow} from '../ListRow';
 import {KIND_ICONS} from './kindIcons';
 

@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {OTHER_ARENA, filterRows} from '../../core/library';
 import {useChoices} from '../../hooks/useChoices';
 import {useFoundRows} from '../../hooks/useFoundRows';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useLibraryStore} from '../../stores/libraryStore';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';

@@ -1,27 +1,25 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {memo, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {maxTextScale, space} from '../../constants/theme';
 import {useOpenEditor} from '../../hooks/useOpenEditor';
 import {useRowSwipe} from '../../hooks/useRowSwipe';
+import {useTranslation} from '../../hooks/useTranslation';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {deleteItem, duplicateItem} from '../../stores/libraryStore';
 import {showToast} from '../../stores/toastStore';
 import {Button} from '../Button';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {Sheet} from '../Sheet';
+import {EvenList} from './EvenList';
 import {LibraryRow} from './LibraryRow';
 import {SWIPE_ACTIONS_PX} from './SwipeActions';
 import {describeRow} from './describeRow';
 
 const ROW = {textPx: 57, paddingPx: 31};
 const CLEAR_OF_NEW_BUTTON_PX = 92;
-
-// Keyed by place, a new search rewrites the rows in view instead of mounting others.
-const placeOf = (row, index) => String(index);
 
 /** Returns to its top whenever `searchKey` changes. */
 export const LibraryList = memo(({rows, searchKey}) => {
@@ -41,8 +39,13 @@ export const LibraryList = memo(({rows, searchKey}) => {
     revealPx: SWIPE_ACTIONS_PX,
   });
 
-  useEffect(() => {
-    list.current.scrollToOffset({offset: 0, animated: false});
+  // Effects run again when a tab returns, and that must not lose the place.
+  const shownKey = useRef(searchKey);
+  useLayoutEffect(() => {
+    if (shownKey.current !== searchKey) {
+      shownKey.current = searchKey;
+      list.current.scrollToTop();
+    }
   }, [searchKey]);
 
   const actions = useMemo(
@@ -72,28 +75,23 @@ export const LibraryList = memo(({rows, searchKey}) => {
     <>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.list}>
-          <FlatList
+          <EvenList
             ref={list}
             {...listProps}
-            data={rows}
-            extraData={swipedId}
-            keyExtractor={placeOf}
-            renderItem={({item}) => (
+            rows={rows}
+            rowPx={heightPx}
+            renderRow={(row, topPx) => (
               <LibraryRow
-                row={item}
+                // Keyed by place, a new search rewrites the rows in view instead of mounting others.
+                key={topPx}
+                row={row}
+                t={t}
+                topPx={topPx}
                 heightPx={heightPx}
-                shiftPx={item.id === swipedId ? shiftPx : null}
+                shiftPx={row.id === swipedId ? shiftPx : null}
                 actions={actions}
               />
             )}
-            getItemLayout={(_, index) => ({
-              index,
-              length: heightPx,
-              offset: heightPx * index,
-            })}
-            initialNumToRender={7}
-            maxToRenderPerBatch={4}
-            windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}

@@ -1,8 +1,6 @@
 import memoize from 'lodash/memoize';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
 import {AppText} from '../AppText';
@@ -22,54 +20,67 @@ const markOf = memoize(kind => {
     </>
   );
 });
-const MORE_ICON = <Ellipsis size={20} color={colours.muted} aria-hidden />;
+// As text, it costs a new row a quarter of the views that an icon would.
+const MORE_ICON = (
+  <AppText variant="caption" tone="muted" allowFontScaling={false} aria-hidden>
+    •••
+  </AppText>
+);
 
 /** `shiftPx` is the swipe's animated value, given only to the row being swiped. */
-export const LibraryRow = memo(({row, heightPx, shiftPx, actions}) => {
-  const {t} = useTranslation();
-  const {title, goal, kind, facts} = describeRow(row, t);
+export const LibraryRow = memo(
+  ({row, t, topPx, heightPx, shiftPx, actions}) => {
+    const {title, goal, kind, facts} = describeRow(row, t);
 
-  return (
-    <View style={[styles.slot, {height: heightPx}]} testID="library-row">
-      {shiftPx && <SwipeActions row={row} actions={actions} />}
-      <Animated.View
-        style={[styles.card, shiftPx && {transform: [{translateX: shiftPx}]}]}>
-        <Tappable
-          label={[title, kind, goal, facts].filter(Boolean).join(', ')}
-          // A mouse swipe ends in a click, which must not open the item.
-          onPress={() => !shiftPx && actions.open(row)}
-          style={styles.target}>
-          {markOf(row.kind)}
-          <View style={styles.words}>
-            <AppText variant="strong" numberOfLines={1}>
-              {title}
-            </AppText>
-            {goal ? (
-              <AppText variant="caption" numberOfLines={1}>
-                {goal}
+    return (
+      <View
+        style={[styles.slot, {top: topPx, height: heightPx}]}
+        testID="library-row">
+        {shiftPx && <SwipeActions row={row} actions={actions} />}
+        <Animated.View
+          style={[
+            styles.card,
+            shiftPx && {transform: [{translateX: shiftPx}]},
+          ]}>
+          <Tappable
+            label={[title, kind, goal, facts].filter(Boolean).join(', ')}
+            // A mouse swipe ends in a click, which must not open the item.
+            onPress={() => !shiftPx && actions.open(row)}
+            style={styles.target}>
+            {markOf(row.kind)}
+            <View style={styles.words}>
+              <AppText variant="strong" numberOfLines={1}>
+                {title}
               </AppText>
-            ) : null}
-            <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {facts}
-            </AppText>
-          </View>
-        </Tappable>
-        <Tappable
-          label={t('library.actions', {title})}
-          onPress={() => actions.showMenu(row)}
-          style={styles.more}>
-          {MORE_ICON}
-        </Tappable>
-      </Animated.View>
-    </View>
-  );
-});
+              {goal ? (
+                <AppText variant="caption" numberOfLines={1}>
+                  {goal}
+                </AppText>
+              ) : null}
+              <AppText variant="caption" tone="muted" numberOfLines={1}>
+                {facts}
+              </AppText>
+            </View>
+          </Tappable>
+          <Tappable
+            label={t('library.actions', {title})}
+            onPress={() => actions.showMenu(row)}
+            style={styles.more}>
+            {MORE_ICON}
+          </Tappable>
+        </Animated.View>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   slot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
-    overflow: 'hidden',
   },
   card: {
     flex: 1,

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shadows, space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../IconButton';
 import {Sheet} from '../Sheet';
 import {CreateChoices} from './CreateChoices';

@@ -1,8 +1,8 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius} from '../../constants/theme';
 import {useOpenFile} from '../../hooks/useOpenFile';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Sheet} from '../Sheet';

@@ -1,8 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../IconButton';
 
 const BUTTON_PX = 52;

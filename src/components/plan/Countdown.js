@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {type} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {useCountdown} from '../../hooks/useCountdown';
 

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {IconButton} from '../IconButton';
 
 const SIZE_PX = 54;

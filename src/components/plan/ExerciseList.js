@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import {space} from '../../constants/theme';
 import {useExerciseEdits} from '../../hooks/useExerciseEdits';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EmptyState} from '../EmptyState';
 import {DragList, DragRow, RowHandle} from '../dragList';
 import {TitleInput} from '../editor';
@@ -26,12 +26,13 @@ const Row = memo(
   isEqual,
 );
 
-const Heading = memo(() => (
+const Heading = () => (
   <View style={styles.header}>
     <TitleInput />
     <PlanSummary />
   </View>
-));
+);
+const HEADING = <Heading />;
 
 const NoExercises = () => {
   const {t} = useTranslation();
@@ -54,7 +55,7 @@ export const ExerciseList = memo(({ref, exercises, onEdit}) => {
       renderDragged={index => (
         <ExerciseRow exercise={exercises[index]} number={index + 1} selected />
       )}
-      Header={Heading}
+      header={HEADING}
       ListEmptyComponent={NoExercises}
     />
   );

@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useDocument} from '../../hooks/useDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showToast} from '../../stores/toastStore';
 import {Button} from '../Button';
 import {Sheet} from '../Sheet';

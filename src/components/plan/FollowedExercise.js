@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {fonts, space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {LinkedDiagram} from './LinkedDiagram';
 

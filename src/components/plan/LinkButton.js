@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Button} from '../Button';
 import {KIND_ICONS} from '../library';
 import {useLink} from '../../hooks/useLink';

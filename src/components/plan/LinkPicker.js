@@ -1,9 +1,9 @@
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours, space} from '../../constants/theme';
 import {searchRows} from '../../core/library';
 import {builtInLinkRows, isLinkable} from '../../core/plans';
+import {useTranslation} from '../../hooks/useTranslation';
 import {useLibraryStore} from '../../stores/libraryStore';
 import {EmptyState} from '../EmptyState';
 import {ListRow} from '../ListRow';

@@ -1,7 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {EmptyState} from '../EmptyState';
 import {SearchField} from '../SearchField';
 

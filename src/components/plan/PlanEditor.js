@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {LIMITS} from '../../constants/limits';
 import {useDocument, useDocumentActions} from '../../hooks/useDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {showToast} from '../../stores/toastStore';
 import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';

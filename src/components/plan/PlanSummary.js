@@ -1,9 +1,9 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {totalMinutes} from '../../core/plans';
 import {useDocument} from '../../hooks/useDocument';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Figures} from '../Figures';
 import {Tappable} from '../Tappable';

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {colours} from '../../constants/theme';
 import {foldText, matcherFor} from '../../core/library';
 import {exerciseFrom, readyMadeExercises} from '../../core/plans';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ListRow} from '../ListRow';
 import {PickerList} from './PickerList';
 

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {palettes} from '../../constants/stageTheme';
 import {fitArena} from '../../core/drawing';
 import {planRide} from '../../core/dressage';
 import {exerciseDiagram} from '../../core/guide';
 import {lyingHeightPx, routinePicture} from '../../core/routines';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Drawing} from '../arena';
 
 const LETTERS_PX = 24;

@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../../constants/theme';
 import {useRoutine} from '../../hooks/useRoutine';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';
 import {Notice} from '../Notice';

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {fitArena} from '../../core/drawing';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../core/routines';
 import {useRoutine} from '../../hooks/useRoutine';
 import {useSize} from '../../hooks/useSize';
+import {useTranslation} from '../../hooks/useTranslation';
 import {formatArena} from '../../i18n/formats';
 import {Drawing} from '../arena';
 

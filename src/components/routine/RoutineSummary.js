@@ -1,11 +1,11 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
 import {useChoices} from '../../hooks/useChoices';
 import {useDocument} from '../../hooks/useDocument';
 import {usePatchRoutine, useRoutine} from '../../hooks/useRoutine';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Figures} from '../Figures';
 import {SegmentedControl} from '../SegmentedControl';
 

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
 import {describeProblem, fixesFor} from '../../core/routines';
 import {usePatchRoutine} from '../../hooks/useRoutine';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 

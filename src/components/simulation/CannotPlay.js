@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {describeProblem, describeStep} from '../../core/routines';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {TopBar} from '../TopBar';

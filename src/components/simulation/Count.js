@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {countAt} from '../../core/dressage';
 import {useSampled} from '../../hooks/useSampled';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 /** What a rider counts: "Change 3 of 5". */

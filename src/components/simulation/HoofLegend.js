@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palettes} from '../../constants/stageTheme';
 import {radius, space, stageColours} from '../../constants/theme';
 import {HOOVES} from '../../core/drawing';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 export const HoofLegend = memo(({style}) => {

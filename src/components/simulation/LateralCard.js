@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
 import {useSampled} from '../../hooks/useSampled';
+import {useTranslation} from '../../hooks/useTranslation';
 import {HeadOn} from './HeadOn';
 import {SmallFigures, SmallLabel} from './SmallFigures';
 

@@ -1,9 +1,9 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, PixelRatio, StyleSheet} from 'react-native';
 import {space} from '../../constants/theme';
 import {useLatest} from '../../hooks/useLatest';
 import {useSize} from '../../hooks/useSize';
+import {useTranslation} from '../../hooks/useTranslation';
 import {MovementRow} from './MovementRow';
 
 const ROW_PX = 54;

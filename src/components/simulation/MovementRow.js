@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
 import {describeStep} from '../../core/routines';
 import {formatClock} from '../../core/typedValues';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
 

@@ -1,13 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Music from 'lucide-react-native/icons/music';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, stageColours} from '../../constants/theme';
 import {musicSectionAt} from '../../core/playback';
 import {sectionName} from '../../core/routines';
 import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 /** In a freestyle, the music that is playing and the target time. */

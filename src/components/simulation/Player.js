@@ -1,10 +1,10 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space, stageColours} from '../../constants/theme';
 import {useKeys} from '../../hooks/useKeys';
 import {SPEEDS, usePlayback} from '../../hooks/usePlayback';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Sheet} from '../Sheet';
 import {Caption} from './Caption';
 import {MovementList} from './MovementList';

@@ -1,11 +1,11 @@
 import Slider from '@react-native-community/slider';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
 import {useShownSec} from '../../hooks/useShownSec';
 import {useSize} from '../../hooks/useSize';
+import {useTranslation} from '../../hooks/useTranslation';
 import {preventFlings} from '../../services/canvasHost';
 import {AppText} from '../AppText';
 import {TimeGone} from './TimeGone';

@@ -1,8 +1,8 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space, stageColours} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
 import {Sheet} from '../Sheet';

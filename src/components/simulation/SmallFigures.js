@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {lateralFigures} from '../../core/playback';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
 // The cards have a fixed width, so their text can grow only a little.

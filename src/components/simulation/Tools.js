@@ -3,9 +3,9 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, stageColours} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
 

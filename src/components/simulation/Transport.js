@@ -5,10 +5,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_PX, space} from '../../constants/theme';
 import {SPEEDS} from '../../hooks/usePlayback';
+import {useTranslation} from '../../hooks/useTranslation';
 import {Chip} from '../Chip';
 import {IconButton} from '../IconButton';
 

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {stageColours} from '../../constants/theme';
 import {ColoursContext} from '../../hooks/useColours';
+import {useTranslation} from '../../hooks/useTranslation';
 import {ListRow} from '../ListRow';
 
 export const GuideEntry = memo(() => {

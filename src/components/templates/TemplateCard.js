@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
+import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
 import {GaitProfile} from './GaitProfile';

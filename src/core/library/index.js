@@ -18,3 +18,4 @@ export {
   searchRows,
   searchTextOf,
 } from './search';
+export {coversRows, rowWindow} from './rowWindow';

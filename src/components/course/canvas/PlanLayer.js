@@ -1,5 +1,4 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours} from '../../../constants/theme';
 import {kindOf} from '../../../core/course';
@@ -17,6 +16,7 @@ import {
   obstacleShapes,
 } from '../../../core/course/drawing/obstacles';
 import {placeLabels} from '../../../core/course/labels';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Shapes} from '../../arena/Shapes';
 import {Picture} from './Picture';
 

@@ -1,9 +1,9 @@
 import round from 'lodash/round';
 import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../../constants/theme';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {formatNumber} from '../../../i18n/formats';
 import {movingLayerStyle} from '../../../services/canvasHost';
 import {AppText} from '../../AppText';

@@ -1,6 +1,6 @@
 import {memo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {OBSTACLE_CATEGORIES} from '../../../core/course';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Chip} from '../../Chip';
 import {Strip} from './Strip';
 

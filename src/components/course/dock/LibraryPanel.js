@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {OBSTACLES} from '../../../core/course';
 import {useBackToClose} from '../../../hooks/useBackToClose';
 import {useLatest} from '../../../hooks/useLatest';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {IconButton} from '../../IconButton';
 import {CategoryStrip} from './CategoryStrip';
 import {ObstacleTile} from './ObstacleTile';

@@ -1,9 +1,9 @@
 import {memo, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colours, radius, space} from '../../../constants/theme';
 import {kindMeasure} from '../../../core/course';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {preventFlings} from '../../../services/canvasHost';
 import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../../constants/theme';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Button} from '../../Button';
 import {GaitPicker} from '../GaitPicker';
 import {PanelHeader} from './PanelHeader';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {space} from '../../../constants/theme';
 import {
@@ -7,6 +6,7 @@ import {
   lineFacts,
   obstacleFacts,
 } from '../../../core/course';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {ListRow} from '../../ListRow';
 import {Sheet} from '../../Sheet';

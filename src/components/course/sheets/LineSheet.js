@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LINE_COLOURS} from '../../../constants/courseTheme';
 import {LIMITS} from '../../../constants/limits';
 import {colours, radius, space} from '../../../constants/theme';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Labelled} from '../../Labelled';
 import {NumberField} from '../../NumberField';
 import {Sheet} from '../../Sheet';

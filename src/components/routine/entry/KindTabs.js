@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
 import {POINT_KINDS} from '../../../core/routines';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';
 

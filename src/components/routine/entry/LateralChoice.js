@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours, radius, space} from '../../../constants/theme';
 import {positionPicture} from '../../../core/routines';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {IconButton} from '../../IconButton';
 import {ListRow} from '../../ListRow';
 import {Drawing} from '../../arena';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {CHANGES, POSITIONS, SIDES} from '../../../constants/enumerations';
 import {LIMITS} from '../../../constants/limits';
 import {colours} from '../../../constants/theme';
@@ -6,6 +5,7 @@ import {fieldOf, movementOf} from '../../../core/dressage';
 import {describeStep, withGait} from '../../../core/routines';
 import {formatClock} from '../../../core/typedValues';
 import {useLatest} from '../../../hooks/useLatest';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {ChipGroup} from '../../ChipGroup';
 import {NumberField} from '../../NumberField';
 import {Sheet} from '../../Sheet';

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {
@@ -11,6 +10,7 @@ import {
   recentMovements,
 } from '../../../core/routines';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Chip} from '../../Chip';
 import {EmptyState} from '../../EmptyState';
 import {IconButton} from '../../IconButton';

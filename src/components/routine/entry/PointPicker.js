@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {
@@ -11,6 +10,7 @@ import {
   withPoint,
 } from '../../../core/routines';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Notice} from '../../Notice';
 import {RoutineArena} from '../RoutineArena';
 import {KindTabs} from './KindTabs';

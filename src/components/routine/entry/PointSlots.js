@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../../constants/theme';
 import {pointName} from '../../../core/routines';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {IconButton} from '../../IconButton';
 import {Tappable} from '../../Tappable';

@@ -1,6 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_PX, colours, radius} from '../../../constants/theme';
 import {letterCentre} from '../../../core/drawing';
@@ -12,6 +11,7 @@ import {
   targetCentres,
 } from '../../../core/routines';
 import {useLatest} from '../../../hooks/useLatest';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LIMITS} from '../../../constants/limits';
 import {fieldOf, gaitOf, variantOf} from '../../../core/dressage';
@@ -11,6 +10,7 @@ import {
   pacesOf,
   withGait,
 } from '../../../core/routines';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {SegmentedControl} from '../../SegmentedControl';
 import {NamedRow} from './NamedRow';
 import {Stepper} from './Stepper';

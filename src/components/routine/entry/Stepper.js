@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {IconButton} from '../../IconButton';
 

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import {memo, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES} from '../../../constants/enumerations';
 import {colours, radius, space} from '../../../constants/theme';
 import {lateralMetres, movementName} from '../../../core/routines';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Card} from '../../Card';
 

@@ -2,10 +2,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Button} from '../../Button';
 import {IconButton} from '../../IconButton';
 

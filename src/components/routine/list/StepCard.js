@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colours} from '../../../constants/theme';
 import {describeStep} from '../../../core/routines';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {ListRow} from '../../ListRow';
 

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {EmptyState} from '../../EmptyState';
 import {DragList} from '../../dragList';
 import {RoutineSettings} from '../settings/RoutineSettings';
@@ -12,6 +12,7 @@ import {StepMenu} from './StepMenu';
 import {StepRow} from './StepRow';
 
 const USUAL_ROW_PX = 68;
+const SETTINGS = <RoutineSettings />;
 
 const NoSteps = () => {
   const {t} = useTranslation();
@@ -69,7 +70,7 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
             planned={ride.steps[index]}
           />
         )}
-        Header={RoutineSettings}
+        header={SETTINGS}
         ListEmptyComponent={panel ? null : NoSteps}
         ListFooterComponent={panel ? null : LateralBalance}
       />

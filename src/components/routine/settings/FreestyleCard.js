@@ -1,10 +1,10 @@
 import Music from 'lucide-react-native/icons/music';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {useDocument} from '../../../hooks/useDocument';
 import {usePatchRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Button} from '../../Button';
 import {Card} from '../../Card';
 import {TimeField} from '../../TimeField';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {describeWarning, freestyleWarnings} from '../../../core/routines';
 import {useDocument} from '../../../hooks/useDocument';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Notice} from '../../Notice';
 
 export const FreestyleWarnings = () => {

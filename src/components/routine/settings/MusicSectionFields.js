@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LIMITS} from '../../../constants/limits';
 import {colours, radius, space} from '../../../constants/theme';
 import {removeEntry} from '../../../core/lists';
 import {formatClock} from '../../../core/typedValues';
 import {usePatchRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {IconButton} from '../../IconButton';
 import {TextField} from '../../TextField';
 import {TimeField} from '../../TimeField';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {nextSectionTimes} from '../../../core/routines';
 import {useDocument} from '../../../hooks/useDocument';
 import {usePatchRoutine, useRoutine, withId} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Button} from '../../Button';
 import {Sheet} from '../../Sheet';

@@ -1,11 +1,11 @@
 import uniq from 'lodash/uniq';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, space} from '../../../constants/theme';
 import {gaitSpans, musicLanes, sectionName} from '../../../core/routines';
 import {formatClock} from '../../../core/typedValues';
 import {useDocument} from '../../../hooks/useDocument';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 
 // A shorter section would show only a sliver of its name.

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MOVING_GAITS} from '../../../constants/enumerations';
 import {LIMITS} from '../../../constants/limits';
@@ -14,6 +13,7 @@ import {
 import {formatClock} from '../../../core/typedValues';
 import {useDocument} from '../../../hooks/useDocument';
 import {usePatchRoutine, useRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Button} from '../../Button';
 import {NumberField} from '../../NumberField';

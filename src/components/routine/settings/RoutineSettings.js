@@ -1,10 +1,10 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../../constants/theme';
 import {useDocument} from '../../../hooks/useDocument';
 import {usePatchRoutine} from '../../../hooks/useRoutine';
+import {useTranslation} from '../../../hooks/useTranslation';
 import {Button} from '../../Button';
 import {Toggle} from '../../Toggle';
 import {FreestyleCard} from './FreestyleCard';
