@@ -1,22 +1,39 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext, useDeferredValue, useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
-import {planRide} from '../core/dressage';
+import {useShallow} from 'zustand/react/shallow';
+import {outlineRide, planRide, tightIdsOf} from '../core/dressage';
 import {useDocument, useDocumentActions} from './useDocument';
 
-export const RoutineContext = createContext(null);
+const RoutineContext = createContext(null);
+const WholeRideContext = createContext(null);
 
-/** The open routine's `steps` and the `ride` planned from them. */
+/** What decides the open routine's ride, its `steps` among it, and the `ride` in outline. */
 export const useRoutine = () => useContext(RoutineContext);
 
-/** Plans again only for what changes the ride, and so not while a title is typed. */
-export const usePlannedRoutine = () => {
-  const steps = useDocument(item => item.steps);
-  const arena = useDocument(item => item.arena);
-  const level = useDocument(item => item.level);
-  const pacePercent = useDocument(item => item.pacePercent);
-  return useMemo(
-    () => ({steps, ride: planRide({steps, arena, level, pacePercent})}),
-    [steps, arena, level, pacePercent],
+/** The ride with its lines. It follows an edit by a moment, so that no edit waits for it. */
+export const useWholeRide = () => useContext(WholeRideContext);
+
+// Not the title, so that typing one plans nothing.
+const causesOfRide = ({steps, arena, level, pacePercent}) => ({
+  steps,
+  arena,
+  level,
+  pacePercent,
+});
+
+export const RoutineProvider = ({children}) => {
+  const causes = useDocument(useShallow(causesOfRide));
+  const settled = useDeferredValue(causes);
+  const wholeRide = useMemo(() => planRide(settled), [settled]);
+  const tightIds = useShallow(ride => tightIdsOf(settled, ride))(wholeRide);
+  const routine = useMemo(
+    () => ({...causes, ride: outlineRide(causes, tightIds)}),
+    [causes, tightIds],
+  );
+  return (
+    <RoutineContext value={routine}>
+      <WholeRideContext value={wholeRide}>{children}</WholeRideContext>
+    </RoutineContext>
   );
 };
 

@@ -3,23 +3,17 @@ import {palettes} from '../../constants/stageTheme';
 import {fitArena} from '../../core/drawing';
 import {planRide} from '../../core/dressage';
 import {exerciseDiagram} from '../../core/guide';
-import {lyingHeightPx, routinePicture} from '../../core/routines';
+import {lyingHeightPx, overviewLayers} from '../../core/routines';
 import {useTranslation} from '../../hooks/useTranslation';
 import {Drawing} from '../arena';
 
 const LETTERS_PX = 24;
 
 const overview = (routine, widthPx) => {
-  const {arena, steps} = routine;
+  const {arena} = routine;
   const heightPx = lyingHeightPx(arena, widthPx, LETTERS_PX);
   const layout = fitArena({arena, widthPx, heightPx, seenFrom: 'side'});
-  const shapes = routinePicture({
-    layout,
-    steps,
-    ride: planRide(routine),
-    index: null,
-  });
-  return {shapes, widthPx, heightPx};
+  return {layers: overviewLayers(layout, planRide(routine)), widthPx, heightPx};
 };
 
 /** A built-in exercise as the lateral guide draws it, a saved routine as its editor does. */

@@ -6,9 +6,10 @@ import {
   describeStep,
   fitPicker,
   lyingHeightPx,
-  routineLayers,
+  overviewLayers,
+  stepLayers,
 } from '../../core/routines';
-import {useRoutine} from '../../hooks/useRoutine';
+import {useRoutine, useWholeRide} from '../../hooks/useRoutine';
 import {useSize} from '../../hooks/useSize';
 import {useTranslation} from '../../hooks/useTranslation';
 import {formatArena} from '../../i18n/formats';
@@ -38,8 +39,9 @@ export const RoutineArena = ({
   renderTargets,
 }) => {
   const {t} = useTranslation();
-  const {steps, ride} = useRoutine();
-  const {arena} = ride;
+  const routine = useRoutine();
+  const {steps, ride, arena} = routine;
+  const wholeRide = useWholeRide();
   const [measured, onLayout] = useSize();
   const isPicker = Boolean(renderTargets);
   const {marginPx, insetPx, leastPx, heightShare} =
@@ -59,10 +61,16 @@ export const RoutineArena = ({
     return isPicker ? fitPicker(box) : fitArena({...box, horsePx: HORSE_PX});
   }, [arena, isPicker, lyingPx, measured, widthPx]);
 
+  // For a moment after the arena is switched, the whole ride is still the other one's.
+  const overview =
+    index === null && wholeRide.arena === arena ? wholeRide : null;
   const layers = useMemo(
     () =>
-      layout && routineLayers({layout, steps, ride, index, ridesOn, isPicker}),
-    [layout, steps, ride, index, ridesOn, isPicker],
+      layout &&
+      (index === null
+        ? overviewLayers(layout, overview)
+        : stepLayers({layout, routine, index, ridesOn, isPicker})),
+    [layout, overview, routine, index, ridesOn, isPicker],
   );
 
   const words =

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import {useEffect} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {space} from '../../constants/theme';
-import {RoutineContext, usePlannedRoutine} from '../../hooks/useRoutine';
+import {useRoutine} from '../../hooks/useRoutine';
 import {useSize} from '../../hooks/useSize';
 import {useStepActions} from '../../hooks/useStepActions';
 import {useStepEntry} from '../../hooks/useStepEntry';
@@ -26,8 +26,7 @@ const TALL_FROM_PX = 720;
 
 /** `request.stepIndex` is a step that another screen asks to have shown. */
 export const RoutineEditor = ({request}) => {
-  const routine = usePlannedRoutine();
-  const entry = useStepEntry(routine);
+  const entry = useStepEntry(useRoutine());
   const actions = useStepActions(entry.actions);
   const display = useWindowDimensions();
   const [measured, onLayout] = useSize();
@@ -78,30 +77,28 @@ export const RoutineEditor = ({request}) => {
     );
 
   return (
-    <RoutineContext value={routine}>
-      <View style={styles.row} onLayout={onLayout}>
-        <View style={{width: listWidthPx}}>
-          <EditorBar />
-          {!panel && <TitleInput compact={!isTall} />}
-          {(!panel || (isTall && panel === 'step')) && <RoutineSummary />}
-          {!isWide && showsArena && <View style={styles.above}>{arena}</View>}
-          <View style={styles.fill}>
-            <StepList
-              selectedIndex={shown.index}
-              panel={panel}
-              isMarked={!ridesOn}
-              actions={actions}
-            />
-            {panel === 'library' && <MovementLibrary entry={entry} />}
-            {panel === 'step' && (
-              <StepPanel entry={entry}>{!isWide && arena}</StepPanel>
-            )}
-          </View>
-          {!panel && <PlayBar actions={actions} />}
+    <View style={styles.row} onLayout={onLayout}>
+      <View style={{width: listWidthPx}}>
+        <EditorBar />
+        {!panel && <TitleInput compact={!isTall} />}
+        {(!panel || (isTall && panel === 'step')) && <RoutineSummary />}
+        {!isWide && showsArena && <View style={styles.above}>{arena}</View>}
+        <View style={styles.fill}>
+          <StepList
+            selectedIndex={shown.index}
+            panel={panel}
+            isMarked={!ridesOn}
+            actions={actions}
+          />
+          {panel === 'library' && <MovementLibrary entry={entry} />}
+          {panel === 'step' && (
+            <StepPanel entry={entry}>{!isWide && arena}</StepPanel>
+          )}
         </View>
-        {isWide && <View style={styles.beside}>{arena}</View>}
+        {!panel && <PlayBar actions={actions} />}
       </View>
-    </RoutineContext>
+      {isWide && <View style={styles.beside}>{arena}</View>}
+    </View>
   );
 };
 

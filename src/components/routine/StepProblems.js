@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import {useMemo} from 'react';
+import {useCallback, useDeferredValue, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
 import {describeProblem, fixesFor} from '../../core/routines';
@@ -9,14 +9,23 @@ import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 
+const NO_FIXES = () => [];
+
 const Problem = ({problem, routine}) => {
   const {t} = useTranslation();
 
   const patch = usePatchRoutine();
-  const fixes = useMemo(
+  // Finding a fix plans rides, so an edit shows its problems first and their buttons a moment later.
+  const findFixes = useCallback(
     () => fixesFor(problem, routine, routine.ride),
     [problem, routine],
   );
+  const findShown = useDeferredValue(findFixes, NO_FIXES);
+  const fixes = useMemo(() => findShown(), [findShown]);
+  const apply = key => {
+    const fix = findFixes().find(each => each.key === key);
+    return fix && patch(fix.patch);
+  };
   const tone = problem.blocking ? 'danger' : 'warning';
   const Icon = problem.blocking ? CircleAlert : Lightbulb;
 
@@ -38,7 +47,7 @@ const Problem = ({problem, routine}) => {
               compact
               variant="secondary"
               label={t(`fixes.${fix.key}`, fix.values)}
-              onPress={() => patch(fix.patch)}
+              onPress={() => apply(fix.key)}
               style={styles.fix}
             />
           ))}

@@ -18,6 +18,7 @@ export {
   variantOf,
 } from './movements';
 export {pointNamesOf, timeRoutine, timeStep} from './timing';
+export {outlineRide, tightIdsOf} from './outline';
 export {planRide} from './planRide';
 export {checkStep} from './problems';
 export {riddenLine} from './riddenLine';

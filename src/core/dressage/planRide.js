@@ -1,12 +1,9 @@
 import times from 'lodash/times';
 
-import {LIMITS} from '../../constants/limits';
 import {CENTRE_X, arenaSize} from './arena';
-import {sideOfSign} from './geometry';
-import {variantOf} from './movements';
+import {outlineOf} from './outline';
 import {insidePoint} from './pieces';
 import {planRuns, splitBefore} from './plan/runs';
-import {problemsOf} from './problems';
 import {routeRoutine} from './route/routeRoutine';
 import {standingAt} from './spot';
 
@@ -59,25 +56,11 @@ function heldOf({route, posture, holds}) {
   return {shouldersDeg, hipsDeg, flexionDeg, fromSec, toSec};
 }
 
-function plannedStep(pass, run, runIndex) {
-  const {route, marks, startSec, phaseIndex} = pass;
-  const {step, movement, seconds, lengthM, gait} = route.setting;
-  const lateralKey = movement.lateral ? movement.key : null;
+function placeInRun(pass, run, runIndex) {
+  const {marks, startSec, phaseIndex} = pass;
   return {
-    startSec,
-    seconds,
-    lengthM,
     visibleSec: Math.max(startSec, run.startSec + run.fadeInSec),
-    gait,
-    variant: variantOf(step),
-    side: sideOfSign(route.side),
-    rein: sideOfSign(route.rein),
-    lead: sideOfSign(route.leads[0]),
-    endLead: route.end.lead,
-    lateral: lateralKey ?? route.sections?.[0].posture?.key ?? null,
     held: heldOf(pass),
-    sound: !route.fault,
-    end: route.end,
     runIndex,
     phaseIndex,
     fromM: marks?.[0].atM ?? 0,
@@ -85,51 +68,41 @@ function plannedStep(pass, run, runIndex) {
   };
 }
 
-function tooLong(steps, totalSec) {
-  const limitSec = LIMITS.routineSec;
-  const stepIndex = steps.findIndex(
-    step => step.startSec + step.seconds > limitSec,
-  );
-  return stepIndex < 0
-    ? []
-    : [{stepIndex, code: 'too-long', blocking: true, totalSec, limitSec}];
-}
-
 /**
  * Turns a routine into a ride: plain data that poseAt reads. `postures` may
- * replace, by step index, any of the angles that a lateral step holds.
+ * replace, by step index, any of the angles that a lateral step holds. With
+ * `fromIndex` and `toIndex` the ride is just that slice of the routine.
  */
-export function planRide(routine, {postures} = {}) {
-  const {arena, level} = routine;
-  if (!routine.steps.length) {
+export function planRide(routine, {postures, fromIndex, toIndex} = {}) {
+  const {arena} = routine;
+  const routes = routeRoutine(routine).slice(fromIndex, toIndex);
+  if (!routes.length) {
     return {...planRide(WAITING), arena, totalSec: 0, steps: []};
   }
   const arenaLengthM = arenaSize(arena).lengthM;
-  const passes = passesOf(routeRoutine(routine), arenaLengthM, postures);
+  const passes = passesOf(routes, arenaLengthM, postures);
   const planned = splitBefore(passes, pass => pass.fadesIn).flatMap(group =>
     planRuns(group, arenaLengthM),
   );
-  const steps = [];
-  const problems = [];
+  const firstPasses = passes.filter(({repeat}) => !repeat);
+  const outline = outlineOf(
+    routes,
+    routine,
+    index => firstPasses[index].isTooTight,
+  );
   planned.forEach(({run, passes: ridden}, runIndex) => {
     const fadeSec = Math.min(FADE_SEC, (run.endSec - run.startSec) / 3);
     run.fadeInSec = runIndex ? fadeSec : 0;
     run.fadeOutSec = runIndex < planned.length - 1 ? fadeSec : 0;
     for (const pass of ridden.filter(({repeat}) => !repeat)) {
-      const {route, stepIndex, isTooTight} = pass;
-      steps.push(plannedStep(pass, run, runIndex));
-      for (const problem of problemsOf({...route, isTooTight}, level)) {
-        problems.push({stepIndex, ...problem});
-      }
+      Object.assign(
+        outline.steps[pass.stepIndex],
+        placeInRun(pass, run, runIndex),
+      );
     }
   });
-  const last = steps[steps.length - 1];
-  const totalSec = last.startSec + last.seconds;
   return {
-    arena,
-    totalSec,
-    steps,
-    problems: [...problems, ...tooLong(steps, totalSec)],
+    ...outline,
     runs: planned.map(({run}) => run),
     counts: passes.flatMap(pass => pass.counts),
   };

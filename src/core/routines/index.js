@@ -31,7 +31,7 @@ export {
   slotsOf,
   withPoint,
 } from './offers';
-export {positionPicture, routineLayers, routinePicture} from './pictures';
+export {overviewLayers, positionPicture, stepLayers} from './pictures';
 export {describeProblem} from './problemWording';
 export {
   countedBy,

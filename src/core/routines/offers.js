@@ -94,36 +94,40 @@ export function sizeThatFits(step, {maxDiameterM, maxDepthM}) {
   return maxDepthM && 'depthM' in fields ? {depthM: maxDepthM} : null;
 }
 
-/** The step without a side that its line rules out, and no larger than fits. */
-export function fitted(step, place) {
-  if (!step.to) {
-    return step;
-  }
+function fitAndCheck(step, place) {
   const free = {...step, side: null};
   const sided =
     step.side && !checkAt(free, place).sides.includes(step.side) ? free : step;
-  const size = checkAt(sided, place)
-    .problems.map(problem => sizeThatFits(sided, problem))
+  const {problems} = checkAt(sided, place);
+  const size = problems
+    .map(problem => sizeThatFits(sided, problem))
     .find(Boolean);
-  return size ? {...sided, ...size} : sided;
+  const resized = size && {...sided, ...size};
+  return resized
+    ? {step: resized, problems: checkAt(resized, place).problems}
+    : {step: sided, problems};
 }
 
-/** The step with one of its points moved. A via that the user chose stays. */
-export function withPoint(step, slot, name, place) {
+/** The step without a side that its line rules out, and no larger than fits. */
+export const fitted = (step, place) =>
+  step.to ? fitAndCheck(step, place).step : step;
+
+function movePoint(step, slot, name, place) {
   const moved = {...step, [slot]: name};
   const staysOnSpot = slot === 'from' && step.to === step.from;
   if (!travels(step.movementKey) || staysOnSpot) {
-    return fitted({...moved, to: name}, place);
+    return {...moved, to: name};
   }
   const viaIsOwn =
     slot === 'via' ||
     (step.via !== impliedVia(step, place) &&
       !isSamePoint(step.via, name, place.arena));
-  return fitted(
-    viaIsOwn ? moved : {...moved, via: impliedVia(moved, place)},
-    place,
-  );
+  return viaIsOwn ? moved : {...moved, via: impliedVia(moved, place)};
 }
+
+/** The step with one of its points moved. A via that the user chose stays. */
+export const withPoint = (step, slot, name, place) =>
+  fitted(movePoint(step, slot, name, place), place);
 
 /**
  * Whether the line is the kind that the movement is ridden on. The ride allows
@@ -149,16 +153,19 @@ function offerOf(step, slot, name, place) {
   if (slot === 'via' && (isAt('from') || isAt('to'))) {
     return null;
   }
-  const moved = withPoint(step, slot, name, place);
+  const moved = movePoint(step, slot, name, place);
   // Any start may suit some end, and the end is asked for next.
   if (!moved.to || (slot === 'from' && travels(step.movementKey))) {
     const joins = !before || distance(before, pointOf(name, arena)) < 1;
     return {advised: slot === 'via' || joins};
   }
-  const {problems} = checkAt(moved, place);
+  if (!suitsLine(moved, arena)) {
+    return null;
+  }
+  const {problems} = fitAndCheck(moved, place);
   const aboutTheLine = ({code}) =>
     LINE_ADVICE.includes(code) || (code === 'gap' && slot === 'from');
-  return problems.some(({blocking}) => blocking) || !suitsLine(moved, arena)
+  return problems.some(({blocking}) => blocking)
     ? null
     : {advised: !problems.some(aboutTheLine)};
 }

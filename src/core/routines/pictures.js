@@ -13,6 +13,8 @@ import {planRide, pointNamesOf, poseAt, riddenLine} from '../dressage';
 const palette = palettes.page;
 // Past this, a whole routine's lines are a tangle that says nothing.
 const OVERVIEW_STEPS = 60;
+// A step's neighbours are drawn, and theirs round their far ends.
+const STEPS_AROUND = 2;
 const JUST_BEFORE_SEC = 0.5;
 const GHOST_EVERY_M = 9;
 
@@ -45,32 +47,37 @@ function linesByGait(ride) {
   }));
 }
 
+/** The layers of the arena with a whole ride on it, if one is given. */
+export const overviewLayers = (layout, ride) =>
+  arenaLayers({layout, palette, lines: ride ? linesByGait(ride) : []});
+
 /**
  * The layers of the arena with one step between its fainter neighbours. With
- * `ridesOn` the horse has ridden that step and waits for the next. No index gives an overview.
+ * `ridesOn` the horse has ridden that step and waits for the next.
  */
-export function routineLayers({layout, steps, ride, index, ridesOn, isPicker}) {
-  if (index === null) {
-    const lines = linesByGait(ride);
-    return arenaLayers({layout, palette, lines, hasLetters: !isPicker});
-  }
-  const names = steps[index] ? pointNamesOf(steps[index]) : [];
+export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
+  const step = routine.steps[index];
+  const names = step ? pointNamesOf(step) : [];
+  const fromIndex = Math.max(index - STEPS_AROUND, 0);
+  const ride = planRide(routine, {
+    fromIndex,
+    toIndex: index + STEPS_AROUND + 1,
+  });
+  const at = index - fromIndex;
   return arenaLayers({
     layout,
     palette,
     lines: [
-      ...stepLine(ride, index - 1, FAINT),
-      ...(ridesOn ? [] : stepLine(ride, index + 1, FAINT)),
-      ...stepLine(ride, index, ridesOn ? FAINT : BOLD),
+      ...stepLine(ride, at - 1, FAINT),
+      ...(ridesOn ? [] : stepLine(ride, at + 1, FAINT)),
+      ...stepLine(ride, at, ridesOn ? FAINT : BOLD),
     ],
-    horses: horsesOn(ride, index, ridesOn),
+    horses: horsesOn(ride, at, ridesOn),
     activePoints: ridesOn ? names.slice(-1) : names,
     // A picker's letters are its buttons.
     hasLetters: !isPicker,
   });
 }
-
-export const routinePicture = picture => routineLayers(picture).flat();
 
 // Each is ridden up the picture on the left rein, the wall on its right.
 const SHOWN_ON = {'half-pass': 'FX', 'leg-yield': 'FX', 'zig-zag': 'DG'};
