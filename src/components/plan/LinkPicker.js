@@ -1,7 +1,7 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {colours, space} from '../../constants/theme';
-import {searchRows} from '../../core/library';
+import {createSearch} from '../../core/library';
 import {builtInLinkRows, isLinkable} from '../../core/plans';
 import {useTranslation} from '../../hooks/useTranslation';
 import {useLibraryStore} from '../../stores/libraryStore';
@@ -25,10 +25,7 @@ export const LinkPicker = ({onPick}) => {
     () => (isSaved ? rows.filter(isLinkable) : builtInLinkRows(t)),
     [isSaved, rows, t],
   );
-  const search = useCallback(
-    query => searchRows(choices, query, texts),
-    [choices, texts],
-  );
+  const search = useMemo(() => createSearch(choices, texts), [choices, texts]);
 
   const renderChoice = ({item: row}) => (
     <ListRow

@@ -6,10 +6,9 @@ import {
   describeStep,
   fitPicker,
   lyingHeightPx,
-  overviewLayers,
-  stepLayers,
 } from '../../core/routines';
-import {useRoutine, useWholeRide} from '../../hooks/useRoutine';
+import {useArenaLayers} from '../../hooks/useArenaLayers';
+import {useRoutine} from '../../hooks/useRoutine';
 import {useSize} from '../../hooks/useSize';
 import {useTranslation} from '../../hooks/useTranslation';
 import {formatArena} from '../../i18n/formats';
@@ -39,9 +38,7 @@ export const RoutineArena = ({
   renderTargets,
 }) => {
   const {t} = useTranslation();
-  const routine = useRoutine();
-  const {steps, ride, arena} = routine;
-  const wholeRide = useWholeRide();
+  const {steps, ride, arena} = useRoutine();
   const [measured, onLayout] = useSize();
   const isPicker = Boolean(renderTargets);
   const {marginPx, insetPx, leastPx, heightShare} =
@@ -61,17 +58,7 @@ export const RoutineArena = ({
     return isPicker ? fitPicker(box) : fitArena({...box, horsePx: HORSE_PX});
   }, [arena, isPicker, lyingPx, measured, widthPx]);
 
-  // For a moment after the arena is switched, the whole ride is still the other one's.
-  const overview =
-    index === null && wholeRide.arena === arena ? wholeRide : null;
-  const layers = useMemo(
-    () =>
-      layout &&
-      (index === null
-        ? overviewLayers(layout, overview)
-        : stepLayers({layout, routine, index, ridesOn, isPicker})),
-    [layout, overview, routine, index, ridesOn, isPicker],
-  );
+  const layers = useArenaLayers({layout, index, ridesOn, isPicker});
 
   const words =
     steps[index] &&

@@ -34,6 +34,11 @@ export const lineShape = (
   strokeOpacity: opacity,
 });
 
+export const horsesLayer = ({projection, enlarge}, palette, horses) =>
+  horses.map(({pose, opacity}) =>
+    horseShape(pose, {projection, palette, enlarge, opacity, detail: 'plain'}),
+  );
+
 /**
  * A still picture of an arena with ridden `lines` and `horses`, each {pose, opacity}. It comes as
  * layers that keep their places, so that a screen need redraw only those that changed.
@@ -46,7 +51,7 @@ export function arenaLayers({
   activePoints,
   hasLetters = true,
 }) {
-  const {projection, enlarge} = layout;
+  const {projection} = layout;
   return [
     groundShapes(layout, palette),
     lines
@@ -55,15 +60,7 @@ export function arenaLayers({
     ...(hasLetters ? letterShapes(layout, palette, activePoints) : []).map(
       letter => [letter],
     ),
-    horses.map(({pose, opacity}) =>
-      horseShape(pose, {
-        projection,
-        palette,
-        enlarge,
-        opacity,
-        detail: 'plain',
-      }),
-    ),
+    horsesLayer(layout, palette, horses),
   ];
 }
 

@@ -4,7 +4,13 @@
 //   {type: 'group', shapes, ...attributes}
 // Attributes are SVG's own, in camel case as react-native-svg takes them.
 export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
-export {arenaDiagram, arenaLayers, gaitStroke, lineShape} from './diagram';
+export {
+  arenaDiagram,
+  arenaLayers,
+  gaitStroke,
+  horsesLayer,
+  lineShape,
+} from './diagram';
 export {
   HORSE_BOX_MM,
   drawHorse,

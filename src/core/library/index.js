@@ -12,10 +12,10 @@ export {copyTitle, firstFreeTitle, newItem} from './newItems';
 export {damagedRow, mergeRows, rowOf} from './rows';
 export {
   OTHER_ARENA,
+  createSearch,
   filterRows,
   foldText,
   matcherFor,
-  searchRows,
   searchTextOf,
 } from './search';
 export {coversRows, rowWindow} from './rowWindow';

@@ -1,7 +1,10 @@
 import deburr from 'lodash/deburr';
+import minBy from 'lodash/minBy';
+import QuickLRU from 'quick-lru';
 import {ARENAS} from '../../constants/enumerations';
 
 export const OTHER_ARENA = 'other';
+const REMEMBERED_SEARCHES = 20;
 
 /** Lower case without accents; phones type curly apostrophes where keyboards type straight ones. */
 export const foldText = text =>
@@ -33,8 +36,7 @@ export const filterRows = (rows, {kind, level, focus, arena}) =>
       )
     : rows;
 
-/** `texts` maps ids to search text; a row not yet in it is matched on its own words. */
-export const searchRows = (rows, query, texts, limit = Infinity) => {
+const searchRows = (rows, query, texts, limit) => {
   if (!query.trim()) {
     return rows.slice(0, limit);
   }
@@ -47,4 +49,22 @@ export const searchRows = (rows, query, texts, limit = Infinity) => {
     }
   }
   return found;
+};
+
+/**
+ * `search(query, limit)` over fixed rows. `texts` maps ids to search text; a row not yet in it is
+ * matched on its own words. Typing on only narrows a search, so each looks among what another found.
+ */
+export const createSearch = (rows, texts) => {
+  const earlier = new QuickLRU({maxSize: REMEMBERED_SEARCHES});
+  return (query, limit = Infinity) => {
+    const folded = foldText(query);
+    const wider = [...earlier.values()].filter(({matches}) => matches(folded));
+    const among = minBy(wider, 'found.length')?.found ?? rows;
+    const found = searchRows(among, query, texts, limit);
+    if (found.length < limit) {
+      earlier.set(query, {matches: matcherFor(query), found});
+    }
+    return found;
+  };
 };

@@ -31,7 +31,12 @@ export {
   slotsOf,
   withPoint,
 } from './offers';
-export {overviewLayers, positionPicture, stepLayers} from './pictures';
+export {
+  horsesOnStep,
+  overviewLayers,
+  positionPicture,
+  stepLayers,
+} from './pictures';
 export {describeProblem} from './problemWording';
 export {
   countedBy,

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import {FOCUSES, KINDS, LEVELS} from '../../../constants/enumerations';
 import {
   copyTitle,
+  createSearch,
   filterRows,
   firstFreeTitle,
   mergeRows,
   rowOf,
-  searchRows,
   searchTextOf,
 } from '../index';
 import {anyLibrary, sampleItem} from './arbitraries';
@@ -14,7 +14,7 @@ import {anyLibrary, sampleItem} from './arbitraries';
 const finds = (query, fields) => {
   const item = sampleItem('plan', 'p', fields);
   return (
-    searchRows([rowOf(item)], query, new Map([['p', searchTextOf(item)]]))
+    createSearch([rowOf(item)], new Map([['p', searchTextOf(item)]]))(query)
       .length === 1
   );
 };
@@ -41,8 +41,31 @@ test('a limited search gives the start of the whole one', () => {
       fc.nat(4),
       (items, query, limit) => {
         const search = (...rest) =>
-          searchRows(items.map(rowOf), query, new Map(), ...rest);
+          createSearch(items.map(rowOf), new Map())(query, ...rest);
         expect(search(limit)).toEqual(search().slice(0, limit));
+      },
+    ),
+    {numRuns: 30},
+  );
+});
+
+test('earlier searches never change what a later one finds', () => {
+  const anyText = maxLength =>
+    fc.string({unit: fc.constantFrom('a', 'É', 'e', 'ß', 's', ' '), maxLength});
+  fc.assert(
+    fc.property(
+      fc.array(anyText(8), {minLength: 10}),
+      fc.array(fc.tuple(anyText(4), fc.constantFrom(2, Infinity)), {
+        minLength: 30,
+      }),
+      (titles, searches) => {
+        const rows = titles.map((title, id) => ({id, title}));
+        const search = createSearch(rows, new Map());
+        for (const asked of searches) {
+          expect(search(...asked)).toEqual(
+            createSearch(rows, new Map())(...asked),
+          );
+        }
       },
     ),
     {numRuns: 30},
