@@ -12,11 +12,11 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {CrashBoundary} from './src/components/CrashBoundary';
+import {TabButton} from './src/components/TabButton';
 import {TabPage} from './src/components/TabPage';
-import {Tappable} from './src/components/Tappable';
 import {Toast} from './src/components/Toast';
-import {colours, fonts, stageColours} from './src/constants/theme';
-import {TranslationProvider, useTranslation} from './src/hooks/useTranslation';
+import {colours, stageColours} from './src/constants/theme';
+import {TranslationProvider} from './src/hooks/useTranslation';
 import {CourseEditorScreen} from './src/screens/CourseEditorScreen';
 import {ExportScreen} from './src/screens/ExportScreen';
 import {FollowPlanScreen} from './src/screens/FollowPlanScreen';
@@ -36,56 +36,37 @@ const Tabs = createBottomTabNavigator();
 
 const guarded = ({children}) => <CrashBoundary>{children}</CrashBoundary>;
 const asTab = ({children}) => <TabPage>{children}</TabPage>;
-// The bar's own button redraws for each frame of a fade that it does not show.
-const tabButton = ({role, onPress, style, children, ...aria}) => (
-  <Tappable
-    label={aria['aria-label']}
-    role={role}
-    aria-selected={aria['aria-selected']}
-    onPress={onPress}
-    style={style}>
-    {children}
-  </Tappable>
-);
-const iconOf =
-  Icon =>
-  ({color}) => <Icon size={22} color={color} aria-hidden />;
+const tab = (labelKey, icon) => ({
+  tabBarButton: props => (
+    <TabButton {...props} labelKey={labelKey} icon={icon} />
+  ),
+});
 
 const Home = () => {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const tab = (key, Icon) => ({
-    title: t(`tabs.${key}`),
-    tabBarAccessibilityLabel: t(`tabs.${key}`),
-    tabBarIcon: iconOf(Icon),
-  });
   return (
     <Tabs.Navigator
       screenLayout={asTab}
       screenOptions={{
         lazy: false,
         headerShown: false,
-        tabBarButton: tabButton,
         tabBarHideOnKeyboard: true,
-        tabBarActiveTintColor: stageColours.ink,
-        tabBarInactiveTintColor: stageColours.muted,
-        tabBarLabelStyle: styles.tabLabel,
         tabBarStyle: [styles.tabBar, {height: TAB_BAR_PX + insets.bottom}],
       }}>
       <Tabs.Screen
         name="Library"
         component={LibraryScreen}
-        options={tab('library', Library)}
+        options={tab('tabs.library', Library)}
       />
       <Tabs.Screen
         name="Templates"
         component={TemplatesScreen}
-        options={tab('templates', LayoutGrid)}
+        options={tab('tabs.templates', LayoutGrid)}
       />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
-        options={tab('settings', Settings)}
+        options={tab('tabs.settings', Settings)}
       />
     </Tabs.Navigator>
   );
@@ -146,14 +127,7 @@ export const App = () => {
 const styles = StyleSheet.create({
   root: {flex: 1, backgroundColor: colours.ground},
   tabBar: {
-    paddingTop: 4,
     borderTopWidth: 0,
     backgroundColor: stageColours.card,
-  },
-  tabLabel: {
-    fontFamily: fonts.bold,
-    fontWeight: 'normal',
-    fontSize: 11,
-    lineHeight: 15,
   },
 });

@@ -1,8 +1,11 @@
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import {App} from '../App';
 import {name} from '../app.json';
 import i18n from '../src/i18n';
 
+// Hides the tabs out of view, as on a phone, instead of stacking them beneath.
+enableScreens();
 // Fetched at once, so that no later screen needs the server.
 document.fonts.forEach(font => font.load());
 // Asks the browser not to evict the library when the disk runs low.

@@ -1,16 +1,17 @@
-import {useNavigationState, useRoute} from '@react-navigation/native';
-import {Activity} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
+import {TranslationProvider} from '../hooks/useTranslation';
 import {CrashBoundary} from './CrashBoundary';
 
-/** A tab out of view is rendered in idle time, and ignores updates until it is shown. */
+/** A tab out of view is drawn, and changes language, only after the one in view. */
 export const TabPage = ({children}) => {
-  const {key} = useRoute();
-  const isChosen = useNavigationState(
-    ({routes, index}) => routes[index].key === key,
-  );
+  const isInView = useIsFocused();
+  const isDue = useDeferredValue(true, isInView);
   return (
-    <Activity mode={isChosen ? 'visible' : 'hidden'}>
-      <CrashBoundary>{children}</CrashBoundary>
-    </Activity>
+    (isInView || isDue) && (
+      <TranslationProvider lags={!isInView}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </TranslationProvider>
+    )
   );
 };

@@ -68,6 +68,7 @@ export const type = {
     outlineWidth: 0,
   },
   control: style(fonts.bold, 14, 18),
+  tab: style(fonts.bold, 11, 15),
   caption: style(fonts.medium, 13, 18),
   label: {...style(fonts.bold, 11, 15, 0.6), textTransform: 'uppercase'},
 };

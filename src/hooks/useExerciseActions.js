@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {builtInRoutine} from '../core/guide';
-import {addCopy} from '../stores/libraryStore';
+import {addItem, copyOf} from '../stores/libraryStore';
 import {showToast} from '../stores/toastStore';
 import {useOpenEditor} from './useOpenEditor';
 import {useTranslation} from './useTranslation';
@@ -14,10 +14,11 @@ export const useExerciseActions = () => {
     play: key =>
       navigation.navigate('Simulation', {routine: builtInRoutine(key, t)}),
     copy: key => {
-      const id = addCopy(builtInRoutine(key, t));
+      const routine = copyOf(builtInRoutine(key, t));
+      addItem(routine);
       showToast(t('guide.copied'), {
         label: t('guide.open'),
-        onPress: () => openEditor({kind: 'routine', id}),
+        onPress: () => openEditor(routine),
       });
     },
   };

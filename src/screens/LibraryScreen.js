@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
@@ -17,7 +18,9 @@ export const LibraryScreen = () => {
   const {t} = useTranslation();
   const openEditor = useOpenEditor();
   const status = useLibraryStore(state => state.status);
-  const isEmpty = useLibraryStore(state => state.rows.length === 0);
+  const isEmpty = useDeferredValue(
+    useLibraryStore(state => state.rows.length === 0),
+  );
 
   if (status === 'failed') {
     return (

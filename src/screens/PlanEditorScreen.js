@@ -2,8 +2,13 @@ import {Screen} from '../components/Screen';
 import {DocumentGate} from '../components/editor';
 import {PlanEditor} from '../components/plan';
 
-export const PlanEditorScreen = ({route}) => (
-  <DocumentGate kind="plan" id={route.params.id}>
+// Keyed, as a screen that was preloaded for one plan may be opened for another.
+export const PlanEditorScreen = ({
+  route: {
+    params: {id, draft},
+  },
+}) => (
+  <DocumentGate key={id} kind="plan" id={id} draft={draft}>
     <Screen>
       <PlanEditor />
     </Screen>

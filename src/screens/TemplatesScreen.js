@@ -1,17 +1,14 @@
 import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {v4 as uuid} from 'uuid';
 import {AppText} from '../components/AppText';
 import {FilterChips} from '../components/FilterChips';
 import {Screen} from '../components/Screen';
 import {ScreenTitle} from '../components/ScreenTitle';
 import {GuideEntry, TemplateCard, TemplateSheet} from '../components/templates';
 import {space} from '../constants/theme';
-import {findTemplates, planFromTemplate} from '../core/plans';
+import {findTemplates} from '../core/plans';
 import {useChoices} from '../hooks/useChoices';
-import {useOpenEditor} from '../hooks/useOpenEditor';
 import {useTranslation} from '../hooks/useTranslation';
-import {addCopy} from '../stores/libraryStore';
 
 const CARDS_IN_VIEW = 4;
 
@@ -27,7 +24,6 @@ const CardInPlace = ({template, isInView, onOpen}) => {
 export const TemplatesScreen = () => {
   const {t} = useTranslation();
   const choices = useChoices();
-  const openEditor = useOpenEditor();
   const list = useRef(null);
   const [chosen, setChosen] = useState({});
   const [previewed, setPreviewed] = useState(null);
@@ -56,13 +52,6 @@ export const TemplatesScreen = () => {
     ),
     [],
   );
-  const copyToPlan = () => {
-    setPreviewed(null);
-    openEditor({
-      kind: 'plan',
-      id: addCopy(planFromTemplate(previewed, t, uuid)),
-    });
-  };
 
   return (
     <Screen openBottom>
@@ -87,7 +76,6 @@ export const TemplatesScreen = () => {
       {previewed && (
         <TemplateSheet
           template={previewed}
-          onUse={copyToPlan}
           onClose={() => setPreviewed(null)}
         />
       )}

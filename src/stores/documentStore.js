@@ -123,9 +123,9 @@ const createDocument = (initial, untitled) => {
   return document;
 };
 
-/** An id that is not in the library opens as a new item, saved on its first edit. */
-export const openDocument = async (kind, id) => {
-  const saved = await loadItem(id);
+/** An id that is not in the library opens as `draft` or a blank item, saved on its first edit. */
+export const openDocument = async (kind, id, draft) => {
+  const saved = (await loadItem(id)) ?? (draft && parseItem(draft));
   if (saved) {
     mendStaleRow(saved);
     return createDocument(

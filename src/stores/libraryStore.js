@@ -111,19 +111,22 @@ export const addItem = value => {
   flushSaves();
 };
 
-/** Adds `fields` as an item of its own, with a new id and today's dates. Returns the id. */
-export const addCopy = fields => {
-  const [id, now] = [uuid(), new Date().toISOString()];
-  addItem({...fields, id, createdAt: now, updatedAt: now});
-  return id;
+/** `fields` as an item of its own, with a new id and today's dates. */
+export const copyOf = fields => {
+  const now = new Date().toISOString();
+  return {...fields, id: uuid(), createdAt: now, updatedAt: now};
 };
 
 export const duplicateItem = async id => {
   const item = await loadItem(id);
-  addCopy({
-    ...item,
-    title: copyTitle(item.title, title => i18n.t('library.copyTitle', {title})),
-  });
+  addItem(
+    copyOf({
+      ...item,
+      title: copyTitle(item.title, title =>
+        i18n.t('library.copyTitle', {title}),
+      ),
+    }),
+  );
 };
 
 // Unsaved changes are set aside first, or a retry could bring the items back.

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {DocumentContext} from '../../hooks/useDocument';
+import {useLatest} from '../../hooks/useLatest';
 import {useTranslation} from '../../hooks/useTranslation';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {openDocument} from '../../stores/documentStore';
@@ -10,13 +11,14 @@ import {Screen} from '../Screen';
 import {TopBar} from '../TopBar';
 
 /** Opens the item for `children`, and saves it at once when the editor is left. */
-export const DocumentGate = ({kind, id, children}) => {
+export const DocumentGate = ({kind, id, draft, children}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [{document, error}, setOutcome] = useState({});
+  const latestDraft = useLatest(draft);
 
   useEffect(() => {
-    const opening = openDocument(kind, id).then(
+    const opening = openDocument(kind, id, latestDraft.current).then(
       opened => ({document: opened}),
       reason => ({error: reason}),
     );
@@ -26,7 +28,7 @@ export const DocumentGate = ({kind, id, children}) => {
     return () => {
       opening.then(outcome => outcome.document?.close());
     };
-  }, [kind, id]);
+  }, [kind, id, latestDraft]);
 
   useEffect(
     () => document && navigation.addListener('blur', document.flush),

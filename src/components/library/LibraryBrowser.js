@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {OTHER_ARENA, filterRows} from '../../core/library';
@@ -15,7 +15,8 @@ import {LibraryList} from './LibraryList';
 /** Search and filters over the list of saved items. */
 export const LibraryBrowser = () => {
   const {t} = useTranslation();
-  const {rows, texts, status} = useLibraryStore();
+  // Deferred, so that a save made on another screen does not wait for this list.
+  const {rows, texts, status} = useDeferredValue(useLibraryStore());
   const isSearchable = status === 'searchable';
   const choices = useChoices();
   const [query, setQuery] = useState('');

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {memo, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {maxTextScale, space} from '../../constants/theme';
@@ -39,14 +39,7 @@ export const LibraryList = memo(({rows, searchKey}) => {
     revealPx: SWIPE_ACTIONS_PX,
   });
 
-  // Effects run again when a tab returns, and that must not lose the place.
-  const shownKey = useRef(searchKey);
-  useLayoutEffect(() => {
-    if (shownKey.current !== searchKey) {
-      shownKey.current = searchKey;
-      list.current.scrollToTop();
-    }
-  }, [searchKey]);
+  useEffect(() => list.current.scrollToTop(), [searchKey]);
 
   const actions = useMemo(
     () => ({

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colours, space} from '../../constants/theme';
 import {exerciseFrom} from '../../core/plans';
+import {useTemplateCopy} from '../../hooks/useTemplateCopy';
 import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -8,9 +9,10 @@ import {Sheet} from '../Sheet';
 import {describeTemplate} from './describeTemplate';
 
 /** The whole lesson to read before taking a copy of it. */
-export const TemplateSheet = ({template, onUse, onClose}) => {
+export const TemplateSheet = ({template, onClose}) => {
   const {t} = useTranslation();
   const {title, goal, tags, size} = describeTemplate(template, t);
+  const openCopy = useTemplateCopy(template);
 
   const renderExercise = (entry, index) => {
     const {name, minutes, instructions, linkedId} = exerciseFrom(entry, t);
@@ -41,7 +43,14 @@ export const TemplateSheet = ({template, onUse, onClose}) => {
       title={title}
       onClose={onClose}
       footer={
-        <Button label={t('templates.use')} onPress={onUse} style={styles.use} />
+        <Button
+          label={t('templates.use')}
+          onPress={() => {
+            onClose();
+            openCopy();
+          }}
+          style={styles.use}
+        />
       }>
       {/* Focusable, so that a keyboard can scroll a sheet with no controls in it. */}
       <View tabIndex={0} style={styles.summary}>
