@@ -10,6 +10,7 @@ import {
   item,
   libraryRow,
   openFile,
+  openTab,
   shownText,
 } from './support/app.mjs';
 import {centreOf} from './support/finger.mjs';
@@ -117,6 +118,54 @@ test('a large library draws only the rows in view', async ({page}) => {
   expect(await rows(page).count()).toBeLessThan(50);
   await search(page, '1199.');
   await expect(rows(page)).toHaveText([/Course 1199/]);
+});
+
+const scrollList = (page, topPx) =>
+  rows(page)
+    .first()
+    .evaluate((row, top) => {
+      let list = row;
+      while (
+        list.scrollHeight <= list.clientHeight + 1000 ||
+        getComputedStyle(list).overflowY === 'visible'
+      ) {
+        list = list.parentElement;
+      }
+      list.scrollTop = top;
+    }, topPx);
+
+test('the list follows a jump, keeps its place, and starts a search at the top', async ({
+  page,
+}) => {
+  await addItems(
+    page,
+    Array.from({length: 300}, (_, index) =>
+      course(`Course ${index}.`, {id: `c${index + 100}`}),
+    ),
+  );
+  await scrollList(page, 1e6);
+  const last = libraryRow(page, 'Course 299.');
+  await expect(last).toBeInViewport();
+  await last.tap();
+  await goBack(page);
+  await expect(last).toBeInViewport();
+  await openTab(page, 'Settings');
+  await expect(last).toBeHidden();
+  await openTab(page, 'Library');
+  await expect(last).toBeInViewport();
+  await search(page, '2');
+  await expect(libraryRow(page, 'Course 2.')).toBeInViewport();
+});
+
+test('tabs, choices and rows work from the keyboard', async ({page}) => {
+  await addItems(page, [course('Grid')]);
+  await page.getByRole('tab', {name: 'Settings'}).press('Enter');
+  const level = page.getByRole('radio', {name: 'Advanced'});
+  await level.press('Space');
+  await expect(level).toBeChecked();
+  await page.getByRole('tab', {name: 'Library'}).press('Space');
+  await button(page, /^Grid,/).press('Enter');
+  await expect(field(page, 'Title')).toHaveValue('Grid');
 });
 
 test('a swipe after scrolling takes the row under the finger', async ({
