@@ -1,8 +1,7 @@
-import isEqual from 'lodash/isEqual';
 import {startTransition, useRef, useState} from 'react';
 import {coversRows, rowWindow} from '../core/library';
 
-const UNMEASURED = {scrollPx: 0, viewPx: 440};
+const UNMEASURED = {scrollPx: 0, viewPx: 530};
 const SPARE_PX = 400;
 
 /**
@@ -18,7 +17,7 @@ export const useRowWindow = rowPx => {
     const wanted = rowWindow({...view, sparePx: SPARE_PX});
     if (!coversRows(drawn, rowWindow(view))) {
       setDrawn(wanted);
-    } else if (!isEqual(wanted, last.current.wanted)) {
+    } else if (!coversRows(last.current.wanted, wanted)) {
       startTransition(() => setDrawn(wanted));
     }
     last.current = {view, wanted};

@@ -70,13 +70,12 @@ export const LibraryList = memo(({rows, searchKey}) => {
         <View collapsable={false} style={styles.list}>
           <EvenList
             ref={list}
+            testID="library-list"
             {...listProps}
             rows={rows}
             rowPx={heightPx}
             renderRow={(row, topPx) => (
               <LibraryRow
-                // Keyed by place, a new search rewrites the rows in view instead of mounting others.
-                key={topPx}
                 row={row}
                 t={t}
                 topPx={topPx}

@@ -18,4 +18,4 @@ export {
   matcherFor,
   searchTextOf,
 } from './search';
-export {coversRows, rowWindow} from './rowWindow';
+export {coversRows, recycledIndexes, rowWindow} from './rowWindow';

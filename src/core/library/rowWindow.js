@@ -1,16 +1,20 @@
-// Rows are mounted two at a time: singly, each pays for a whole repaint, and
-// four together take longer than a frame.
-const STEP_ROWS = 2;
+import times from 'lodash/times';
 
-/** The rows, `from` and up to `to`, that lie in the view or within `sparePx` of it. */
+/** The `count` rows from `from` that lie in the view or within `sparePx` of it. Scrolling keeps the count. */
 export function rowWindow({scrollPx, viewPx, rowPx, sparePx = 0}) {
-  const stepPx = STEP_ROWS * rowPx;
-  const steppedPx = Math.floor(Math.max(scrollPx, 0) / stepPx) * stepPx;
   return {
-    from: Math.max(Math.floor((steppedPx - sparePx) / rowPx), 0),
-    to: Math.ceil((steppedPx + stepPx + viewPx + sparePx) / rowPx),
+    from: Math.max(Math.floor((scrollPx - sparePx) / rowPx), 0),
+    count: Math.ceil((viewPx + 2 * sparePx) / rowPx) + 1,
   };
 }
 
 export const coversRows = (outer, inner) =>
-  outer.from <= inner.from && outer.to >= inner.to;
+  outer.from <= inner.from &&
+  outer.from + outer.count >= inner.from + inner.count;
+
+/** A window's rows, each in the place of the one `count` rows away that a window from `firstIndex` had. */
+export const recycledIndexes = ({from, count}, firstIndex) =>
+  times(
+    count,
+    place => from + ((((firstIndex + place - from) % count) + count) % count),
+  );
