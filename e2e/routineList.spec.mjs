@@ -71,6 +71,23 @@ test('a row is dragged into place, and a cancelled drag changes nothing', async 
   await expectOrder(page, 'Working trot', 'Halt', 'Medium walk');
 });
 
+test('a row that is undone while it is held ends its drag', async ({
+  page,
+  finger,
+}) => {
+  await openItem(page, routineOf('Three', THREE));
+  await selectRow(page, 3);
+  await fromMenu(page, 'Duplicate');
+  await row(page, 4).getByTestId('drag-handle').tap({trial: true});
+  const [first, last] = [await handleOf(page, 1), await handleOf(page, 4)];
+  await finger.down(last);
+  await finger.slide([last], [first]);
+  await button(page, 'Undo').press('Enter');
+  await finger.up();
+  await expectOrder(page, 'Working trot', 'Halt', 'Medium walk');
+  await expect(button(page, 'Redo')).toBeEnabled();
+});
+
 test('a row held at the edge is carried to the end of a long list', async ({
   page,
   finger,

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import sortedIndex from 'lodash/sortedIndex';
 import {useEffect, useMemo, useState} from 'react';
 import {Animated} from 'react-native';
-import {useLatest} from './useLatest';
+import {useSteady} from './useSteady';
 
 const EDGE_PX = 36;
 const FASTEST_PX_PER_FRAME = 16;
@@ -12,8 +12,8 @@ const FASTEST_PX_PER_FRAME = 16;
  * every row. A copy follows the finger at `ghostY`, a line at `lineY` shows
  * where it will land, and the list scrolls when the copy nears an edge.
  */
-export const useRowDrag = ({listRef, layout, onMove}) => {
-  const latestOnMove = useLatest(onMove);
+export const useRowDrag = ({listRef, layout, ids, onMove}) => {
+  const drop = useSteady(onMove);
   const [dragged, setDragged] = useState(null);
 
   const drag = useMemo(() => {
@@ -78,15 +78,16 @@ export const useRowDrag = ({listRef, layout, onMove}) => {
         if (held) {
           cancelAnimationFrame(held.frame);
           if (!isCancelled) {
-            latestOnMove.current(held.index, held.toIndex);
+            drop(held.index, held.toIndex);
           }
           held = null;
           setDragged(null);
         }
       },
     };
-  }, [listRef, layout, latestOnMove]);
+  }, [listRef, layout, drop]);
 
-  useEffect(() => () => drag.end(true), [drag]);
+  // An undo or another tab can change the rows, and with them the held index.
+  useEffect(() => () => drag.end(true), [drag, ids]);
   return {drag, dragged};
 };

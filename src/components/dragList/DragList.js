@@ -29,9 +29,9 @@ export const DragList = ({
 }) => {
   const listRef = useRef(null);
   const {layout, reveal, listProps} = useRowLayout(listRef, data, usualRowPx);
-  const {drag, dragged} = useRowDrag({listRef, layout, onMove});
-  useImperativeHandle(ref, () => ({reveal}), [reveal]);
   const ids = useShallow(idsOf)(data);
+  const {drag, dragged} = useRowDrag({listRef, layout, ids, onMove});
+  useImperativeHandle(ref, () => ({reveal}), [reveal]);
   const measuredHeader = useMemo(
     () => <View onLayout={layout.measureHeader}>{header}</View>,
     [layout, header],
@@ -66,7 +66,7 @@ export const DragList = ({
           {...rest}
         />
       </RowsContext>
-      {dragged && (
+      {data[dragged?.index] && (
         <DraggedRow drag={drag}>{renderDragged(dragged.index)}</DraggedRow>
       )}
     </View>
