@@ -3,8 +3,8 @@ import {space} from '../constants/theme';
 import {AppText} from './AppText';
 
 /** Says why there is nothing here; `children` are the ways on. */
-export const EmptyState = ({title, body, style, children}) => (
-  <View style={[styles.block, style]}>
+export const EmptyState = ({title, body, children}) => (
+  <View style={styles.block}>
     <AppText
       variant="heading"
       role="heading"

@@ -3,8 +3,8 @@ import {TOUCH_PX, space} from '../constants/theme';
 import {AppText} from './AppText';
 
 /** The large title, with `children` at its right. */
-export const ScreenTitle = ({title, style, children}) => (
-  <View style={[styles.row, style]}>
+export const ScreenTitle = ({title, children}) => (
+  <View style={styles.row}>
     <AppText variant="title" role="heading" aria-level={1} style={styles.title}>
       {title}
     </AppText>

@@ -5,7 +5,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {READING_WIDTH_PX, radius, space} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
-import {useLatest} from '../hooks/useLatest';
+import {useSteady} from '../hooks/useSteady';
 import {countOpenSheet, hideToast} from '../stores/toastStore';
 import {SheetHeader} from './SheetHeader';
 import {Toast} from './Toast';
@@ -33,7 +33,7 @@ export const Sheet = ({
   const sheet = useRef(null);
   const [rise] = useState(() => new Animated.Value(RISE.fromPx));
   // RBSheet keeps the first callback it is given for its drag handle.
-  const latestOnClose = useLatest(onClose);
+  const close = useSteady(onClose);
   const [dismissals, setDismissals] = useState(0);
 
   useLayoutEffect(() => {
@@ -66,12 +66,12 @@ export const Sheet = ({
       openDuration={0}
       closeDuration={0}
       onClose={() => {
-        latestOnClose.current?.();
+        close();
         setDismissals(count => count + 1);
       }}
       customModalProps={{
         'aria-label': title,
-        onRequestClose: () => onClose?.(),
+        onRequestClose: () => close(),
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
         supportedOrientations: ['portrait', 'landscape'],

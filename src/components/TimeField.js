@@ -4,22 +4,18 @@ import {useTranslation} from '../hooks/useTranslation';
 import {ValueField} from './ValueField';
 
 /** `value` is whole seconds. */
-export const TimeField = ({
-  minSec = 0,
-  maxSec = LIMITS.routineSec,
-  ...rest
-}) => {
+export const TimeField = ({minSec = 0, ...rest}) => {
   const {t} = useTranslation();
   const read = text => {
     const value = parseSeconds(text);
     if (value === null) {
       return {error: t('fields.notTime')};
     }
-    return value < minSec || value > maxSec
+    return value < minSec || value > LIMITS.routineSec
       ? {
           error: t('fields.outOfRange', {
             min: formatClock(minSec),
-            max: formatClock(maxSec),
+            max: formatClock(LIMITS.routineSec),
           }),
         }
       : {value};

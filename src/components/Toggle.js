@@ -5,7 +5,7 @@ import {AppText} from './AppText';
 import {Tappable} from './Tappable';
 
 // The whole row is the switch: the platform's own is under 44 px high.
-export const Toggle = ({label, hint, value, onChange, style}) => {
+export const Toggle = ({label, value, onChange, style}) => {
   const colours = useColours();
   return (
     <Tappable
@@ -14,14 +14,9 @@ export const Toggle = ({label, hint, value, onChange, style}) => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={[styles.row, style]}>
-      <View style={styles.words}>
-        <AppText variant="strong">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" tone="muted">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+      <AppText variant="strong" style={styles.words}>
+        {label}
+      </AppText>
       <View
         style={[
           styles.track,

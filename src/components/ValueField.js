@@ -1,13 +1,12 @@
 import {useEffect, useRef, useState} from 'react';
-import {useLatest} from '../hooks/useLatest';
+import {useSteady} from '../hooks/useSteady';
 import {useTranslation} from '../hooks/useTranslation';
 import {showToast} from '../stores/toastStore';
 import {TextField} from './TextField';
 
 /**
  * A typed value, applied only when typing ends (blur, enter or the field going
- * away), so that the 4 of 45 never is. `live` applies each sound value as it is
- * typed, for forms that edit a draft. `read(text)` gives `{value}` or `{error}`;
+ * away), so that the 4 of 45 never is. `read(text)` gives `{value}` or `{error}`;
  * `check(value)` may give a further error.
  */
 export const ValueField = ({
@@ -18,8 +17,6 @@ export const ValueField = ({
   format,
   check,
   optional = false,
-  live = false,
-  onValidity,
   ...rest
 }) => {
   const {t} = useTranslation();
@@ -37,7 +34,6 @@ export const ValueField = ({
 
   const apply = text => {
     const result = interpret(text);
-    onValidity?.(!result.error);
     if (!result.error && result.value !== value) {
       onChange(result.value);
     }
@@ -57,14 +53,13 @@ export const ValueField = ({
     return problem;
   };
 
-  const finishUnseen = useLatest(() => {
-    // A draft may have been thrown away, so only a live value's form reports on it.
-    const reason = live ? null : finish();
+  const finishUnseen = useSteady(() => {
+    const reason = finish();
     if (reason) {
       showToast(t('fields.kept', {label, reason}));
     }
   });
-  useEffect(() => () => finishUnseen.current(), [finishUnseen]);
+  useEffect(() => finishUnseen, [finishUnseen]);
 
   return (
     <TextField
@@ -78,9 +73,6 @@ export const ValueField = ({
         pendingText.current = text;
         setTyped(text);
         setError(null);
-        if (live) {
-          apply(text);
-        }
       }}
       onBlur={finish}
       {...rest}

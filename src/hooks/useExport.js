@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {hideToast, showToast, useToastStore} from '../stores/toastStore';
-import {useLatest} from './useLatest';
+import {useSteady} from './useSteady';
 import {useTranslation} from './useTranslation';
 
 // A small file is out before the second half of a double tap lands.
@@ -13,7 +13,7 @@ const DOUBLE_TAP_MS = 700;
 export const useExport = prepare => {
   const {t} = useTranslation();
   const [progress, setProgress] = useState(null);
-  const latestPrepare = useLatest(prepare);
+  const prepareNow = useSteady(prepare);
   const run = useRef({isOpen: true, readyAtMs: 0, retry: null}).current;
 
   useEffect(() => {
@@ -40,7 +40,7 @@ export const useExport = prepare => {
     withdrawRetry(run);
     try {
       showProgress(0);
-      const share = await latestPrepare.current(showProgress);
+      const share = await prepareNow(showProgress);
       showProgress(null);
       await share?.();
       run.readyAtMs = startMs + DOUBLE_TAP_MS;

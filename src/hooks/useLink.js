@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {isLinkable, linkedBuiltInRoutine} from '../core/plans';
-import {useOpenEditor} from './useOpenEditor';
 import {useLibraryStore} from '../stores/libraryStore';
+import {useOpenEditor} from './useOpenEditor';
 import {useTranslation} from './useTranslation';
 
 /**

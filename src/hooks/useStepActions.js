@@ -7,7 +7,7 @@ import {useDocumentActions} from './useDocument';
 import {usePatchRoutine} from './useRoutine';
 import {useTranslation} from './useTranslation';
 
-/** What can be done to the step at an index. The functions never change. */
+/** What can be done to the step at an index. The functions change only with the language. */
 export const useStepActions = entryActions => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -14,11 +14,9 @@ export const Drawing = ({shapes, layers, widthPx, heightPx, label, style}) => (
       ? {accessible: true, role: 'img', 'aria-label': label}
       : {'aria-hidden': true})}>
     <Svg width={widthPx} height={heightPx}>
-      {layers ? (
-        layers.map((layer, index) => <Shapes key={index} shapes={layer} />)
-      ) : (
-        <Shapes shapes={shapes} />
-      )}
+      {(layers ?? [shapes]).map((layer, index) => (
+        <Shapes key={index} shapes={layer} />
+      ))}
     </Svg>
   </View>
 );

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {type} from '../../constants/theme';
 import {formatClock} from '../../core/typedValues';
+import {useCountdown} from '../../hooks/useCountdown';
 import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
-import {useCountdown} from '../../hooks/useCountdown';
 
 /** Runs on past zero: when to move on is the trainer's decision. */
 export const Countdown = ({minutes, isRunning}) => {

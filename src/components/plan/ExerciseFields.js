@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import {LIMITS} from '../../constants/limits';
 import {colours} from '../../constants/theme';
+import {useLink} from '../../hooks/useLink';
 import {useTranslation} from '../../hooks/useTranslation';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -11,7 +12,6 @@ import {ListRow} from '../ListRow';
 import {NumberField} from '../NumberField';
 import {TextField} from '../TextField';
 import {KIND_ICONS} from '../library';
-import {useLink} from '../../hooks/useLink';
 
 export const ExerciseFields = ({draft, fallbackName, onChange, onPick}) => {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/theme';
 import {useExerciseEdits} from '../../hooks/useExerciseEdits';
 import {useTranslation} from '../../hooks/useTranslation';

@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useDocument} from '../../hooks/useDocument';
+import {useExerciseEdits} from '../../hooks/useExerciseEdits';
 import {useTranslation} from '../../hooks/useTranslation';
 import {showToast} from '../../stores/toastStore';
 import {Button} from '../Button';
@@ -10,7 +11,6 @@ import {ExerciseActions} from './ExerciseActions';
 import {ExerciseFields} from './ExerciseFields';
 import {LinkPicker} from './LinkPicker';
 import {ReadyMadePicker} from './ReadyMadePicker';
-import {useExerciseEdits} from '../../hooks/useExerciseEdits';
 
 const PICKERS = {
   link: {titleKey: 'plan.link.choose', Picker: LinkPicker},

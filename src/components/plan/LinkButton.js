@@ -1,8 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
+import {useLink} from '../../hooks/useLink';
 import {useTranslation} from '../../hooks/useTranslation';
 import {Button} from '../Button';
 import {KIND_ICONS} from '../library';
-import {useLink} from '../../hooks/useLink';
 
 /** Opens an exercise's course or routine over this screen, or plays a built-in one. */
 export const LinkButton = ({exercise, style}) => {

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
+import {useLink} from '../../hooks/useLink';
 import {useSize} from '../../hooks/useSize';
 import {describeRefusal} from '../../i18n/describeRefusal';
 import {loadItem} from '../../stores/libraryStore';
@@ -8,7 +9,6 @@ import {Notice} from '../Notice';
 import {CourseDiagram} from '../course';
 import {LinkButton} from './LinkButton';
 import {RoutineDiagram} from './RoutineDiagram';
-import {useLink} from '../../hooks/useLink';
 
 export const LinkedDiagram = ({exercise}) => {
   const link = useLink(exercise.linkedId);

@@ -13,7 +13,6 @@ const NO_FIXES = () => [];
 
 const Problem = ({problem, routine}) => {
   const {t} = useTranslation();
-
   const patch = usePatchRoutine();
   // Finding a fix plans rides, so an edit shows its problems first and their buttons a moment later.
   const findFixes = useCallback(

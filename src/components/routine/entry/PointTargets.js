@@ -10,7 +10,7 @@ import {
   pointName,
   targetCentres,
 } from '../../../core/routines';
-import {useLatest} from '../../../hooks/useLatest';
+import {useSteady} from '../../../hooks/useSteady';
 import {useTranslation} from '../../../hooks/useTranslation';
 import {AppText} from '../../AppText';
 import {Tappable} from '../../Tappable';
@@ -43,7 +43,7 @@ const Target = memo(({name, x, y, look, onPick}) => {
     <Tappable
       label={upperFirst(pointName(name, t))}
       aria-current={look === 'chosen' || look === 'ringed'}
-      onPress={() => onPick.current(name)}
+      onPress={() => onPick(name)}
       style={[styles.target, around(x, y)]}>
       <View style={[styles.ring, !isLetter && styles.small, styles[look]]}>
         {isLetter && (
@@ -62,7 +62,7 @@ const Target = memo(({name, x, y, look, onPick}) => {
 /** A ring on each point that can be tapped, and the other letters without one. */
 export const PointTargets = ({layout, kind, points, step, slot, onPick}) => {
   const {t} = useTranslation();
-  const latestOnPick = useLatest(onPick);
+  const pick = useSteady(onPick);
   const centres = useMemo(() => targetCentres(layout, kind), [layout, kind]);
   const isAt = (name, which) => isSamePoint(name, step[which], layout.arena);
   const isOnLine = name => ['from', 'via', 'to'].some(each => isAt(name, each));
@@ -100,7 +100,7 @@ export const PointTargets = ({layout, kind, points, step, slot, onPick}) => {
           name={point.name}
           {...centres[point.name]}
           look={lookOf(point)}
-          onPick={latestOnPick}
+          onPick={pick}
         />
       ))}
     </View>
