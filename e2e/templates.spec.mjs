@@ -64,6 +64,30 @@ test('a template shows its exercises, and looking saves nothing', async ({
   await expect(shownText(page, 'Nothing saved yet')).toBeVisible();
 });
 
+test('the list scrolls to its end in a browser that is never idle', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
+  await page.reload();
+  await openTab(page, 'Templates');
+  await filter(page, 'Level', 'Beginner');
+  const count = await shownText(page, /^\d+ lessons$/).textContent();
+  await cards(page).first().hover();
+  const seen = new Set();
+  await expect
+    .poll(
+      async () => {
+        (await cards(page).allTextContents()).forEach(text => seen.add(text));
+        await page.mouse.wheel(0, 300);
+        return `${seen.size} lessons`;
+      },
+      {intervals: [100]},
+    )
+    .toBe(count);
+});
+
 test('a lateral template plays its exercise from the plan', async ({page}) => {
   await filter(page, 'Level', 'Advanced');
   await filter(page, 'Focus', 'Lateral work');
