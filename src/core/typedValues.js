@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 const NUMBER = /^([-+]?(?:\d+[.,]?\d*|[.,]\d+))\s*([a-zà-ÿ%°.]*)$/;
 const CLOCK = /^(?:(\d+):)?(\d+)[:.,']([0-5]\d)\s*(?:min|m)?\.?$/;
 const SECONDS_PER_UNIT = {'': 1, s: 1, sec: 1, sek: 1, seg: 1, m: 60, min: 60};
@@ -39,7 +41,9 @@ export const parseSeconds = text => {
     return hours * 3600 + minutes * 60 + seconds;
   }
   const typed = splitUnit(text);
-  const seconds = typed ? typed.amount * SECONDS_PER_UNIT[typed.unit] : NaN;
+  // 4.1 × 60 is a hair under 246.
+  const seconds =
+    typed && round(typed.amount * SECONDS_PER_UNIT[typed.unit], 6);
   return Number.isInteger(seconds) ? seconds : null;
 };
 
