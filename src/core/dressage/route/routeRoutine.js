@@ -60,6 +60,8 @@ function routeAt(routine, index, before) {
     return headingAfter(routine, index);
   });
   route.before = before;
+  // A kept route would otherwise hold this routine, and its routes every earlier one.
+  route.setting.aheadDeg = null;
   if (!looksAhead) {
     lastRoutes.set(step, {causes, route});
   }
