@@ -17,7 +17,7 @@ export {
   stepSpeedMps,
   variantOf,
 } from './movements';
-export {pointNamesOf, timeRoutine, timeStep} from './timing';
+export {pointNamesOf, staysOnSpot, timeRoutine, timeStep} from './timing';
 export {outlineRide, tightIdsOf} from './outline';
 export {planRide} from './planRide';
 export {checkStep} from './problems';

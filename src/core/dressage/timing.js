@@ -78,10 +78,19 @@ const LENGTH_M = {
       : 0,
 };
 
+/** Whether the step stays at its letter. The rider's own movement may or may not. */
+export function staysOnSpot(step, lengthM) {
+  const {ends} = movementOf(step.movementKey);
+  return (
+    ends === 'spot' ||
+    (ends === 'either' && (gaitOf(step) === 'halt' || !lengthM))
+  );
+}
+
 /** The seconds of a step on the spot, or null for one that travels. */
 function spotSec(step, movement, lengthM) {
   if (movement.ends === 'either') {
-    return lengthM === 0 || gaitOf(step) === 'halt' ? CUSTOM_SPOT_SEC : null;
+    return staysOnSpot(step, lengthM) ? CUSTOM_SPOT_SEC : null;
   }
   if (movement.secPerCount) {
     return movement.secPerCount * fieldOf(step, 'count');

@@ -9,7 +9,14 @@ import {
   linePath,
   stepLine,
 } from '../drawing';
-import {planRide, pointNamesOf, poseAt, riddenLine} from '../dressage';
+import {
+  planRide,
+  pointNamesOf,
+  poseAt,
+  riddenLine,
+  staysOnSpot,
+  timeStep,
+} from '../dressage';
 
 const palette = palettes.page;
 // Past this, a whole routine's lines are a tangle that says nothing.
@@ -58,6 +65,23 @@ function linesByGait(ride) {
 export const overviewLayers = (layout, ride) =>
   arenaLayers({layout, palette, lines: ride ? linesByGait(ride) : []});
 
+/** The steps to plan for one step's picture. Work on one spot is placed as a whole, so it is never cut. */
+function sliceAround(routine, index) {
+  const isOnSpot = step =>
+    step && staysOnSpot(step, timeStep(step, routine).lengthM);
+  const cutsSpot = at =>
+    isOnSpot(routine.steps[at - 1]) && isOnSpot(routine.steps[at]);
+  let fromIndex = Math.max(index - STEPS_AROUND, 0);
+  let toIndex = index + STEPS_AROUND + 1;
+  while (cutsSpot(fromIndex)) {
+    fromIndex -= 1;
+  }
+  while (cutsSpot(toIndex)) {
+    toIndex += 1;
+  }
+  return {fromIndex, toIndex};
+}
+
 /**
  * The layers of the arena with one step between its fainter neighbours. With
  * `ridesOn` the horse has ridden that step and waits for the next.
@@ -65,12 +89,9 @@ export const overviewLayers = (layout, ride) =>
 export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
   const step = routine.steps[index];
   const names = step ? pointNamesOf(step) : [];
-  const fromIndex = Math.max(index - STEPS_AROUND, 0);
-  const ride = planRide(routine, {
-    fromIndex,
-    toIndex: index + STEPS_AROUND + 1,
-  });
-  const at = index - fromIndex;
+  const slice = sliceAround(routine, index);
+  const ride = planRide(routine, slice);
+  const at = index - slice.fromIndex;
   return arenaLayers({
     layout,
     palette,
@@ -79,7 +100,6 @@ export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
       ...(ridesOn ? [] : stepLine(ride, at + 1, FAINT)),
       ...stepLine(ride, at, ridesOn ? FAINT : BOLD),
     ],
-
     activePoints: ridesOn ? names.slice(-1) : names,
     // A picker's letters are its buttons.
     hasLetters: !isPicker,

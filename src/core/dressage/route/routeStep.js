@@ -13,7 +13,7 @@ import {
   variantOf,
 } from '../movements';
 import {alongSpot} from '../spot';
-import {pointNamesOf, timeStep} from '../timing';
+import {pointNamesOf, staysOnSpot, timeStep} from '../timing';
 import {chooseCourse, isAboutTurn} from './course';
 import {changesFit, leadsOf, reinsOf} from './leads';
 
@@ -27,9 +27,7 @@ function settingOf(step, before, routine, aheadDeg) {
   const points = names.map(name => pointOf(name, arena));
   const timing = timeStep(step, routine);
   const gait = gaitOf(step);
-  const isSpot =
-    movement.ends === 'spot' ||
-    (movement.ends === 'either' && (gait === 'halt' || !timing.lengthM));
+  const isSpot = staysOnSpot(step, timing.lengthM);
   const from = points[0];
   const gapM = from && before && before.x !== null ? distance(before, from) : 0;
   const arrival = gapM ? null : before;
