@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import {between} from '../dressage/geometry';
-import {distance} from './geometry';
+import {distance, roundToCm} from './geometry';
 
 const SAMPLES_PER_SEGMENT = 16;
 // A bend may reach this many of its own lengths into a straight beside it.
@@ -114,6 +114,4 @@ export const pointAlong = (samples, atM) => {
 };
 
 export const lineLengthM = (points, arena) =>
-  Math.round(
-    (sampleCurve(curveThrough(points, arena)).at(-1)?.atM ?? 0) * 100,
-  ) / 100;
+  roundToCm(sampleCurve(curveThrough(points, arena)).at(-1)?.atM ?? 0);

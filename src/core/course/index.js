@@ -1,6 +1,5 @@
 export {clampCourse, resizeArena} from './bounds';
 export {OBSTACLES, OBSTACLE_CATEGORIES, kindOf} from './catalogue';
-export {lineLengthM} from './curve';
 export {courseDiagram, obstacleIcon} from './drawing/diagram';
 export {linePaint} from './drawing/lines';
 export {totalLengthM} from './lineEdits';

@@ -1,7 +1,8 @@
+import sumBy from 'lodash/sumBy';
 import simplify from 'simplify-js';
 import {LIMITS} from '../../constants/limits';
 import {colours} from '../../constants/theme';
-import {removeEntry, replaceEntry} from '../lists';
+import {putEntry, removeEntry} from '../lists';
 import {clampLine, clampPoint, roundPoint} from './bounds';
 import {withoutRepeats} from './curve';
 import {distance} from './geometry';
@@ -62,20 +63,14 @@ export const withGait = (line, gait) => ({
 });
 
 /** Replaces the line of the same id, or adds it. */
-export const putLine = (course, line) => {
-  const measured = clampLine(line, course);
-  return {
-    ...course,
-    lines: course.lines.some(each => each.id === line.id)
-      ? replaceEntry(course.lines, measured)
-      : [...course.lines, measured],
-  };
-};
+export const putLine = (course, line) => ({
+  ...course,
+  lines: putEntry(course.lines, clampLine(line, course)),
+});
 
 export const removeLine = (course, id) => ({
   ...course,
   lines: removeEntry(course.lines, id),
 });
 
-export const totalLengthM = course =>
-  course.lines.reduce((sum, line) => sum + line.lengthM, 0);
+export const totalLengthM = course => sumBy(course.lines, 'lengthM');

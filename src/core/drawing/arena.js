@@ -1,15 +1,14 @@
 import range from 'lodash/range';
-import {fonts} from '../../constants/theme';
 import {arenaSize, lettersOf} from '../dressage';
-import {gridPath, linePath, tenths} from './paths';
+import {gridPath, linePath} from './paths';
 import {createProjection, project} from './projection';
+import {centredText, strokedPath} from './shapes';
 
 const LETTER_MARGIN = 1.9;
 const LETTER_OFFSET = 1.05;
-// From the middle of Inter's capitals down to their baseline, in ems.
-const BASELINE_EM = 0.36;
-const HORSE_LENGTH_M = 3;
 const STAND_BACK_M = 0.55;
+
+export const HORSE_LENGTH_M = 3;
 
 /**
  * Fits an arena and its letters into a box. A horse is drawn at least `horsePx` long, and the
@@ -100,18 +99,13 @@ function centreLinePath({arena, projection, letterPx}) {
 
 /** The footing, centre line and boards, with a grid if its cell `gridM` ({x, y}) is given. */
 export function groundShapes(layout, palette, {gridM, boardsPx = 1.5} = {}) {
-  const stroke = (d, colour, strokeWidth) => ({
-    type: 'path',
-    d,
-    fill: 'none',
-    stroke: colour,
-    strokeWidth,
-  });
   return [
     {type: 'path', d: boardsPath(layout), fill: palette.surface},
-    ...(gridM ? [stroke(innerGridPath(layout, gridM), palette.grid, 1)] : []),
-    stroke(centreLinePath(layout), palette.guideLine, 1),
-    stroke(boardsPath(layout), palette.boards, boardsPx),
+    ...(gridM
+      ? [strokedPath(innerGridPath(layout, gridM), palette.grid, 1)]
+      : []),
+    strokedPath(centreLinePath(layout), palette.guideLine, 1),
+    strokedPath(boardsPath(layout), palette.boards, boardsPx),
   ];
 }
 
@@ -119,17 +113,12 @@ export function groundShapes(layout, palette, {gridM, boardsPx = 1.5} = {}) {
 export function letterShapes(layout, palette, activePoints = []) {
   const active = activePoints.join('');
   return lettersOf(layout.arena).map(letter => {
-    const {x, y} = letterCentre(layout, letter);
     const quiet = letter.onWall ? palette.letter : palette.innerLetter;
-    return {
-      type: 'text',
-      text: letter.name,
-      x: tenths(x),
-      y: tenths(y + BASELINE_EM * layout.letterPx),
-      fill: active.includes(letter.name) ? palette.activeLetter : quiet,
-      fontFamily: fonts.bold,
-      fontSize: layout.letterPx,
-      textAnchor: 'middle',
-    };
+    return centredText(
+      letter.name,
+      letterCentre(layout, letter),
+      layout.letterPx,
+      active.includes(letter.name) ? palette.activeLetter : quiet,
+    );
   });
 }

@@ -1,14 +1,13 @@
 import {groundShapes, letterShapes} from './arena';
 import {horseShape} from './horse';
 import {linePath} from './paths';
+import {stroked} from './shapes';
 
 // As on a test diagram, so that gaits differ without colour: dots, dashes, a full line.
 const GAIT_DASHES = {walk: [0.1, 2], trot: [3, 2.2]};
 
 const solidStroke = (gait, palette, strokeWidth) => ({
-  fill: 'none',
-  stroke: palette.gait[gait],
-  strokeWidth,
+  ...stroked(palette.gait[gait], strokeWidth),
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
 });

@@ -3,7 +3,13 @@
 //   {type: 'text', text, ...attributes}
 //   {type: 'group', shapes, ...attributes}
 // Attributes are SVG's own, in camel case as react-native-svg takes them.
-export {fitArena, groundShapes, letterCentre, letterShapes} from './arena';
+export {
+  HORSE_LENGTH_M,
+  fitArena,
+  groundShapes,
+  letterCentre,
+  letterShapes,
+} from './arena';
 export {
   arenaDiagram,
   arenaLayers,
@@ -19,8 +25,9 @@ export {
   horseShape,
   placeHorse,
 } from './horse';
-export {linePath, periodIn} from './paths';
+export {arrowHeadPath, dotPath, linePath, periodIn, pillPath} from './paths';
 export {createProjection, project, rescale, rotationDeg} from './projection';
+export {centredText, strokedPath} from './shapes';
 export {HOOVES} from '../dressage/horse';
 export {MM_PER_M} from './skeleton';
 export {HEAD_ON_BOX_MM, drawHeadOn, headOnLayers} from './headOn';

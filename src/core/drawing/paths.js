@@ -57,3 +57,21 @@ export const periodIn = (span, wanted) => {
   const times = Math.round(Math.abs(span) / wanted);
   return times ? Math.abs(span) / times : wanted;
 };
+
+export const pillPath = ({x, y}, widthPx, heightPx) => {
+  const radius = tenths(heightPx / 2);
+  const straight = tenths(widthPx - heightPx);
+  const arc = `a${radius} ${radius} 0 0 1 0`;
+  return `M${tenths(x - straight / 2)} ${tenths(y - radius)}h${straight}${arc} ${2 * radius}h${-straight}${arc} ${-2 * radius}Z`;
+};
+
+export const dotPath = (centre, radiusPx) =>
+  pillPath(centre, 2 * radiusPx, 2 * radiusPx);
+
+/** A swept arrowhead whose tip is at `tip`, pointing away from `tail`. */
+export const arrowHeadPath = (tail, tip, sizePx) => {
+  const angle = Math.atan2(tip.y - tail.y, tip.x - tail.x);
+  const behind = (turn, lengthPx) =>
+    `${tenths(tip.x - lengthPx * Math.cos(angle + turn))} ${tenths(tip.y - lengthPx * Math.sin(angle + turn))}`;
+  return `M${behind(0, 0)}L${behind(0.48, sizePx)}L${behind(0, sizePx * 0.68)}L${behind(-0.48, sizePx)}Z`;
+};

@@ -19,6 +19,12 @@ export function wrapDeg(deg) {
   return deg - 360 * Math.round(deg / 360);
 }
 
+export const turnSizeDeg = (fromDeg, toDeg) =>
+  Math.abs(wrapDeg(toDeg - fromDeg));
+
+/** The nearest heading along or across the arena. */
+export const squareDeg = headingDeg => 90 * Math.round(headingDeg / 90);
+
 export function advance(point, headingDeg, metres) {
   'worklet';
   return {

@@ -54,3 +54,9 @@ export const POSTURES = {
   },
   renvers: {shouldersDeg: -6, hipsDeg: -36, flexionDeg: 14, onLine: 'hips'},
 };
+
+/** These are judged against the long side, and nobody counts their tracks. */
+export function goesSideways(lateralKey) {
+  'worklet';
+  return lateralKey === 'half-pass' || lateralKey === 'leg-yield';
+}

@@ -1,6 +1,5 @@
 export {
   arenaSize,
-  cornerBetween,
   inwardDeg,
   isPointName,
   lettersOf,
@@ -14,7 +13,6 @@ export {
   gaitOf,
   movementOf,
   paceSpeedMps,
-  stepSpeedMps,
   variantOf,
 } from './movements';
 export {pointNamesOf, staysOnSpot, timeRoutine, timeStep} from './timing';

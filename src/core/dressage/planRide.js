@@ -1,9 +1,10 @@
 import times from 'lodash/times';
 
+import {splitBefore} from '../lists';
 import {CENTRE_X, arenaSize} from './arena';
 import {outlineOf} from './outline';
 import {insidePoint} from './pieces';
-import {planRuns, splitBefore} from './plan/runs';
+import {planRuns} from './plan/runs';
 import {routeRoutine} from './route/routeRoutine';
 import {standingAt} from './spot';
 

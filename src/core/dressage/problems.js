@@ -2,6 +2,7 @@ import {LEVELS} from '../../constants/enumerations';
 import {sideOfSign} from './geometry';
 import {fieldOf, movementOf, variantOf} from './movements';
 import {routeStep} from './route/routeStep';
+import {wholeSec} from './timing';
 
 const MAX_SLANT_DEG = 45;
 const MIN_POSITION_M = 12;
@@ -16,7 +17,7 @@ const LEVEL_OF_CHANGE = {
 /** Whether custom seconds are so far from the pace that no horse could. */
 export const isOffPace = ({step, seconds, paceSec}) =>
   (step.customSec ?? null) !== null &&
-  seconds !== Math.max(1, Math.round(paceSec)) &&
+  seconds !== wholeSec(paceSec) &&
   (seconds < 0.7 * paceSec || seconds > 1.3 * paceSec);
 
 function levelOf({step, movement, gait}) {
@@ -72,7 +73,7 @@ const ADVICE = {
   'custom-seconds': ({fault, setting}) =>
     !fault &&
     setting.gait !== 'halt' &&
-    isOffPace(setting) && {paceSec: Math.max(1, Math.round(setting.paceSec))},
+    isOffPace(setting) && {paceSec: wholeSec(setting.paceSec)},
 };
 const CODES = Object.keys(ADVICE);
 

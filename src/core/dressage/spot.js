@@ -1,6 +1,8 @@
 // Work on the spot: {x, y, headingDeg} where it starts, `backM` for a
 // rein-back, and `turnDeg` for a turn round a pivot that lies `pivotM` ahead of
 // the saddle, creeps `creepM` forward and itself circles with `radiusM`.
+import times from 'lodash/times';
+
 import {ARENA_WIDTH_M} from './arena';
 import {advance} from './geometry';
 import {SADDLE_TO_NOSE_M, SADDLE_TO_TAIL_M} from './horse';
@@ -29,7 +31,7 @@ export function alongSpot(spot, share) {
 export function shiftForRoom(spots, arenaLengthM) {
   const points = spots.flatMap(spot => {
     const samples = spot.turnDeg ? TURN_SAMPLES : 1;
-    return Array.from({length: samples + 1}, (_, index) =>
+    return times(samples + 1, index =>
       alongSpot(spot, index / samples),
     ).flatMap(at => [
       advance(at, at.headingDeg, spot.turnDeg ? SADDLE_TO_NOSE_M : HALT_ROOM_M),

@@ -35,10 +35,15 @@ export const polylineM = points =>
 /** A zig-zag needs two half-passes to come back to its line. */
 export const zigZagLegs = step => Math.max(2, fieldOf(step, 'count'));
 
-function arcM(chordM, depthM) {
-  const radiusM = (chordM ** 2 / 4 + depthM ** 2) / (2 * depthM);
-  return 4 * radiusM * Math.atan2(2 * depthM, chordM);
-}
+/** The radius of the arc that rises `depthM` over a chord. */
+export const arcRadiusM = (chordM, depthM) =>
+  (chordM ** 2 / 4 + depthM ** 2) / (2 * depthM);
+
+const arcM = (chordM, depthM) =>
+  4 * arcRadiusM(chordM, depthM) * Math.atan2(2 * depthM, chordM);
+
+/** A step takes whole seconds, and at least one. */
+export const wholeSec = sec => Math.max(1, Math.round(sec));
 
 const chordOf = points => distance(points[0], points[points.length - 1]);
 
@@ -112,7 +117,7 @@ export function timeStep(step, {arena, pacePercent}) {
   const paceSec =
     spotSec(step, movement, lengthM) ??
     (lengthM / stepSpeedMps(step, pacePercent)) * (step.repeats ?? 1);
-  const seconds = Math.max(1, Math.round(step.customSec ?? paceSec));
+  const seconds = wholeSec(step.customSec ?? paceSec);
   return {lengthM, seconds, paceSec};
 }
 

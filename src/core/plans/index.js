@@ -1,4 +1,5 @@
-export {totalMinutes, withExercise} from './exercises';
+export {putEntry as withExercise} from '../lists';
+export {totalMinutes} from './exercises';
 export {
   TEMPLATES,
   exerciseFrom,

@@ -13,6 +13,7 @@ import {
   tappablePoints,
 } from '../dressage';
 import {distance} from '../dressage/geometry';
+import {sizeThatFits, withPoint} from './fitting';
 import {flows, joinsUp, linkBetween} from './links';
 import {
   endOf,
@@ -22,15 +23,8 @@ import {
   withGait,
   withMovement,
 } from './nextStep';
-import {
-  LINE_ADVICE,
-  checkAt,
-  isBlocked,
-  placeOf,
-  sizeThatFits,
-  suitsLine,
-  withPoint,
-} from './offers';
+import {LINE_ADVICE, suitsLine} from './offers';
+import {checkAt, isBlocked, placeOf} from './place';
 import {isOnTrack, stepsThrough, trackStops} from './track';
 
 const standing = (steps, index, ride) => ({
@@ -133,8 +127,7 @@ const FIXES = {
       changing(at, 'asTravers', withMovement(step, 'travers'));
     return [
       asTravers,
-      (size &&
-        changing(at, 'resize', size, {metres: Object.values(size)[0]})) ||
+      (size && changing(at, 'resize', size, {metres: size.circleDiameterM})) ||
         (step.side && changing(at, 'sideOfLine', {side: null})) ||
         (step.via && changing(at, 'noVia', {via: null})) ||
         changing(at, 'usualSize', {

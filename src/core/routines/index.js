@@ -1,4 +1,5 @@
 export {MOVEMENT_GROUPS, movementSections, recentMovements} from './catalogue';
+export {fitted, slotsOf, withPoint} from './fitting';
 export {fixesFor} from './fixes';
 export {
   describeWarning,
@@ -20,23 +21,10 @@ export {
   withGait,
   withMovement,
 } from './nextStep';
-export {
-  countRange,
-  fitted,
-  isSamePoint,
-  offeredPoints,
-  offeredSides,
-  offeredSizes,
-  placeOf,
-  slotsOf,
-  withPoint,
-} from './offers';
-export {
-  horsesOnStep,
-  overviewLayers,
-  positionPicture,
-  stepLayers,
-} from './pictures';
+export {countRange, offeredPoints, offeredSides, offeredSizes} from './offers';
+export {horsesOnStep, overviewLayers, stepLayers} from './pictures';
+export {isSamePoint, placeOf} from './place';
+export {positionPicture} from './positionPicture';
 export {describeProblem} from './problemWording';
 export {
   countedBy,

@@ -11,10 +11,10 @@ import {
   tappablePoints,
   timeStep,
 } from '../dressage';
-import {bearingDeg, wrapDeg} from '../dressage/geometry';
+import {bearingDeg, turnSizeDeg} from '../dressage/geometry';
 import {otherSide} from './mirror';
 import {endOf, paceAfter, stepAfter} from './nextStep';
-import {checkAt, isSamePoint} from './offers';
+import {checkAt, isSamePoint} from './place';
 import {isOnTrack, stepsThrough, trackStops} from './track';
 
 const STRAIGHT_ON_DEG = 45;
@@ -27,7 +27,7 @@ const DIAGONALS = {left: ['FH', 'HF'], right: ['KM', 'MK']};
 const facingDeg = before => before.headingDeg ?? FACING_C_DEG;
 
 const offDeg = (from, to, headingDeg) =>
-  Math.abs(wrapDeg(bearingDeg(from, to) - headingDeg));
+  turnSizeDeg(headingDeg, bearingDeg(from, to));
 
 /** The points of the track that lie nearest to a line from the point, the nearest first. */
 function trackPointsTowards(name, headingDeg, arena) {

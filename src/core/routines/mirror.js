@@ -1,7 +1,7 @@
 import last from 'lodash/last';
 import {mirrorPointName} from '../dressage';
 import {endOf, spliceSteps} from './nextStep';
-import {isSamePoint} from './offers';
+import {isSamePoint} from './place';
 
 const PARTNER = Object.fromEntries(
   ['AC', 'KH', 'VS', 'DG', 'LI', 'FM', 'PR'].flatMap(([near, far]) => [

@@ -1,27 +1,16 @@
-// A `place` is where in a routine a step stands: {arena, before}, `before`
-// being the horse's state as the step begins, or null for the first.
-import isEqual from 'lodash/isEqual';
+// The points, sizes and sides that the editor offers for a step in its place.
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import {POSITIONS} from '../../constants/enumerations';
 import {LIMITS} from '../../constants/limits';
-import {
-  arenaSize,
-  checkStep,
-  fieldOf,
-  movementOf,
-  pointOf,
-  tappablePoints,
-} from '../dressage';
-import {RAD_PER_DEG, between, distance} from '../dressage/geometry';
+import {fieldOf, movementOf, pointOf, tappablePoints} from '../dressage';
+import {distance} from '../dressage/geometry';
+import {fitAndCheck, movePoint} from './fitting';
 import {travels} from './nextStep';
+import {checkAt, isBlocked, isSamePoint} from './place';
 
 /** Advice that another choice of letters would avoid. */
 export const LINE_ADVICE = ['about-turn', 'too-steep', 'lateral-too-short'];
-
-const CORNER_LETTER_M = 6;
-// Less than this along the arena, and the horse is heading for neither end.
-const MIN_ALONG_SHARE = 0.3;
 
 const USUAL_SIZES_M = {
   circleDiameterM: {
@@ -35,99 +24,6 @@ const USUAL_SIZES_M = {
   },
   depthM: {loop: [2.5, 5, 10], 'zig-zag': [2.5, 4, 5]},
 };
-
-export const placeOf = (ride, index) => ({
-  arena: ride.arena,
-  before: ride.steps[index - 1]?.end ?? null,
-});
-
-export const checkAt = (step, {before, arena}) =>
-  checkStep(step, before, arena);
-
-export const isBlocked = (step, place) =>
-  checkAt(step, place).problems.some(({blocking}) => blocking);
-
-export const isSamePoint = (first, second, arena) =>
-  first === second ||
-  (pointOf(first, arena) !== null &&
-    isEqual(pointOf(first, arena), pointOf(second, arena)));
-
-/** The points of a step that the user chooses, in riding order. */
-export function slotsOf({movementKey}) {
-  if (!travels(movementKey)) {
-    return ['from'];
-  }
-  return 'via' in movementOf(movementKey).fields
-    ? ['from', 'via', 'to']
-    : ['from', 'to'];
-}
-
-/**
- * What a rider means by a line between the long sides: K to F on the way to A
- * goes round by A, and H to F passes X.
- */
-function impliedVia(step, {before, arena}) {
-  const [from, to] = [step.from, step.to].map(name => pointOf(name, arena));
-  const {widthM, lengthM} = arenaSize(arena);
-  const {fields, shape} = movementOf(step.movementKey);
-  if (!('via' in fields) || !from || !to || Math.abs(from.x - to.x) < widthM) {
-    return null;
-  }
-  const along = before ? Math.sin(before.headingDeg * RAD_PER_DEG) : 0;
-  if (shape === 'line' && Math.abs(along) > MIN_ALONG_SHARE) {
-    const aheadM = (to.y - from.y) * Math.sign(along);
-    const toShortSideM = along > 0 ? lengthM - from.y : from.y;
-    if (aheadM < 0 || (aheadM === 0 && toShortSideM <= CORNER_LETTER_M)) {
-      return along > 0 ? 'C' : 'A';
-    }
-  }
-  const crossesX = distance(between(from, to, 0.5), pointOf('X', arena)) === 0;
-  return crossesX ? 'X' : null;
-}
-
-/** The smaller size that a problem says would fit, as fields of the step. */
-export function sizeThatFits(step, {maxDiameterM, maxDepthM}) {
-  const {fields} = movementOf(step.movementKey);
-  if (maxDiameterM && 'circleDiameterM' in fields) {
-    return {circleDiameterM: maxDiameterM};
-  }
-  return maxDepthM && 'depthM' in fields ? {depthM: maxDepthM} : null;
-}
-
-function fitAndCheck(step, place) {
-  const free = {...step, side: null};
-  const sided =
-    step.side && !checkAt(free, place).sides.includes(step.side) ? free : step;
-  const {problems} = checkAt(sided, place);
-  const size = problems
-    .map(problem => sizeThatFits(sided, problem))
-    .find(Boolean);
-  const resized = size && {...sided, ...size};
-  return resized
-    ? {step: resized, problems: checkAt(resized, place).problems}
-    : {step: sided, problems};
-}
-
-/** The step without a side that its line rules out, and no larger than fits. */
-export const fitted = (step, place) =>
-  step.to ? fitAndCheck(step, place).step : step;
-
-function movePoint(step, slot, name, place) {
-  const moved = {...step, [slot]: name};
-  const staysOnSpot = slot === 'from' && step.to === step.from;
-  if (!travels(step.movementKey) || staysOnSpot) {
-    return {...moved, to: name};
-  }
-  const viaIsOwn =
-    slot === 'via' ||
-    (step.via !== impliedVia(step, place) &&
-      !isSamePoint(step.via, name, place.arena));
-  return viaIsOwn ? moved : {...moved, via: impliedVia(moved, place)};
-}
-
-/** The step with one of its points moved. A via that the user chose stays. */
-export const withPoint = (step, slot, name, place) =>
-  fitted(movePoint(step, slot, name, place), place);
 
 /**
  * Whether the line is the kind that the movement is ridden on. The ride allows

@@ -1,14 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import {palettes} from '../../constants/stageTheme';
-import {
-  arenaLayers,
-  createProjection,
-  ghostPoses,
-  horseShape,
-  horsesLayer,
-  linePath,
-  stepLine,
-} from '../drawing';
+import {arenaLayers, ghostPoses, horsesLayer, stepLine} from '../drawing';
 import {
   planRide,
   pointNamesOf,
@@ -104,38 +96,4 @@ export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
     // A picker's letters are its buttons.
     hasLetters: !isPicker,
   });
-}
-
-// Each is ridden up the picture on the left rein, the wall on its right.
-const SHOWN_ON = {'half-pass': 'FX', 'leg-yield': 'FX', 'zig-zag': 'DG'};
-const PICTURE_M = 3.7;
-
-/** A lateral movement's position from above, with its line of travel and the wall. */
-export function positionPicture(movementKey, sizePx) {
-  const [from, to] = SHOWN_ON[movementKey] ?? 'FM';
-  const step = {movementKey, gait: 'trot', from, to};
-  const ride = planRide({arena: '20x60', steps: [step]});
-  const {fromSec, toSec} = ride.steps[0].held;
-  const pose = poseAt(ride, (fromSec + toSec) / 2);
-  const projection = createProjection({
-    pxPerM: sizePx / PICTURE_M,
-    centreM: pose,
-    centrePx: {x: sizePx / 2, y: sizePx / 2},
-  });
-  const stroke = (points, colour, strokeWidth) => ({
-    type: 'path',
-    d: linePath(projection, points),
-    fill: 'none',
-    stroke: colour,
-    strokeWidth,
-  });
-  const wall = [-1, 1].map(way => ({x: 20.4, y: pose.y + way * PICTURE_M}));
-  return [
-    stroke(wall, palette.boards, 2.5),
-    {
-      ...stroke(riddenLine(ride, 0), palette.letter, 1),
-      strokeDasharray: '3 3',
-    },
-    horseShape(pose, {projection, palette, detail: 'plain'}),
-  ];
 }

@@ -11,25 +11,22 @@ const WORDING = {
     const letters = missingLetters(names);
     return {count: letters.length, letters: letters.join(', ')};
   },
-  'does-not-fit': ({reason, maxDiameterM, maxDepthM}) => ({
+  'does-not-fit': ({reason, maxDiameterM}) => ({
     case: reason,
-    context: (maxDiameterM && 'diameter') || (maxDepthM && 'depth'),
-    metres: maxDiameterM ?? maxDepthM,
+    context: maxDiameterM && 'diameter',
+    metres: maxDiameterM,
   }),
   'too-long': ({limitSec}) => ({hours: limitSec / 3600}),
   'about-turn': ({reason}) => ({context: reason && 'tight'}),
   gap: ({gapM}) => ({metres: Math.round(gapM)}),
-  'too-steep': ({angleDeg, maxDeg}) => ({
-    angle: Math.round(angleDeg),
-    max: maxDeg,
-  }),
+  'too-steep': ({angleDeg, maxDeg}) => ({angle: angleDeg, max: maxDeg}),
   'lateral-too-short': ({lengthM, minM}) => ({
     metres: Math.floor(lengthM),
     min: minM,
   }),
   'lead-change': ({to}) => ({case: to}),
   'above-level': ({level}, t) => ({level: t(`levels.${level}`)}),
-  'custom-seconds': ({paceSec}) => ({seconds: Math.round(paceSec)}),
+  'custom-seconds': ({paceSec}) => ({seconds: paceSec}),
 };
 
 /** One of a ride's problems, as a trainer would put it. */

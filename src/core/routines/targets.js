@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import {TOUCH_PX} from '../../constants/theme';
 import {fitArena, letterCentre, project} from '../drawing';
 import {arenaSize, tappablePoints} from '../dressage';
-import {isSamePoint} from './offers';
+import {isSamePoint} from './place';
 
 export const POINT_KINDS = ['letter', 'between', 'quarter-line'];
 

@@ -2,10 +2,10 @@ import groupBy from 'lodash/groupBy';
 import mean from 'lodash/mean';
 import sortBy from 'lodash/sortBy';
 import {paperColours, paperType} from '../../constants/paperTheme';
-import {arrowHeadPath} from '../course/drawing/marks';
-import {createProjection, linePath, project} from '../drawing';
+import {arrowHeadPath, createProjection, linePath, project} from '../drawing';
 import {arenaSize, lateralAt, poseAt} from '../dressage';
-import {advance} from '../dressage/geometry';
+import {advance, squareDeg} from '../dressage/geometry';
+import {goesSideways} from '../dressage/horse';
 import {movementName} from '../routines';
 import {grid, picture, section, spaced, stacked} from './blocks';
 import {outlinedHorse} from './horses';
@@ -21,9 +21,6 @@ const ALONG_DEG = 3;
 const SAME_ANGLE_DEG = 5;
 
 const heldSec = ({held}) => (held.fromSec + held.toSec) / 2;
-
-// These are judged against the long side, and nobody counts their tracks.
-const goesSideways = ({key}) => key === 'half-pass' || key === 'leg-yield';
 
 // Two hooves on one track leave one line.
 const tracksLeftM = ({offsetsM, tracks}) => {
@@ -44,7 +41,7 @@ const heldWithin = (step, {key, side}, t) =>
 // How far left of the saddle the boards run, if the horse is following them.
 const wallLeftM = (pose, travelDeg, arena) => {
   const {widthM, lengthM} = arenaSize(arena);
-  const offAxisDeg = Math.abs(travelDeg - 90 * Math.round(travelDeg / 90));
+  const offAxisDeg = Math.abs(travelDeg - squareDeg(travelDeg));
   return [1, -1].flatMap(side => {
     const {x, y} = advance(pose, travelDeg + 90, side * NEAR_WALL_M);
     const outsideM = Math.max(-x, x - widthM, -y, y - lengthM);
@@ -72,8 +69,8 @@ const closeUpShapes = ({pose, measures}, arena, widthPt) => {
   const [tail, tip] = [REACH_M, REACH_M + 0.24].map(aheadM =>
     project(projection, along(middleM, aheadM)),
   );
-  const upDeg = goesSideways(measures)
-    ? 90 * Math.round(pose.hips.headingDeg / 90)
+  const upDeg = goesSideways(measures.key)
+    ? squareDeg(pose.hips.headingDeg)
     : travelDeg;
   return [
     {
@@ -130,7 +127,7 @@ export const lateralCloseUps = (ride, steps, {area, t}) => {
         heldWithin(step, measures, t),
         [
           t('sheet.angle', {degrees: Math.round(measures.angleDeg)}),
-          !goesSideways(measures) &&
+          !goesSideways(measures.key) &&
             t('sheet.tracks', {count: measures.tracks}),
         ]
           .filter(Boolean)

@@ -1,4 +1,5 @@
 import {paperColours, paperType} from '../../constants/paperTheme';
+import {splitBefore} from '../lists';
 import {heightOf, spaced, stacked} from './blocks';
 import {lineOfText, shortened} from './text';
 
@@ -23,19 +24,11 @@ export const areaOf = ({widthPt, heightPt}) => ({
   heightPt: heightPt - MARGIN_PT - FOOT_PT,
 });
 
-const keptTogether = blocks => {
-  const runs = [];
-  blocks.forEach((block, index) =>
-    blocks[index - 1]?.keep ? runs.at(-1).push(block) : runs.push([block]),
-  );
-  return runs;
-};
-
 /** The blocks of each page. */
 const paginate = (blocks, heightPt) => {
   const pages = [];
   let usedPt = Infinity;
-  for (const run of keptTogether(blocks)) {
+  for (const run of splitBefore(blocks, (_, above) => !above.keep)) {
     if (usedPt + heightOf(run) <= heightPt) {
       pages.at(-1).push(...run);
       usedPt += heightOf(run);

@@ -1,7 +1,14 @@
 import {paperColours} from '../../constants/paperTheme';
 import {palettes} from '../../constants/stageTheme';
-import {arrowHeadPath, dotPath} from '../course/drawing/marks';
-import {groundShapes, letterShapes, lineShape, project} from '../drawing';
+import {
+  HORSE_LENGTH_M,
+  arrowHeadPath,
+  dotPath,
+  groundShapes,
+  letterShapes,
+  lineShape,
+  project,
+} from '../drawing';
 import {outlinedHorse, posesInPosition, withinBoards} from './horses';
 import {isOnTheSpot} from './panels';
 import {stepNumberShapes} from './stepNumbers';
@@ -9,7 +16,6 @@ import {stepNumberShapes} from './stepNumbers';
 const palette = palettes.print;
 const LINE_PT = 1.4;
 const ARROW_PT = 6.5;
-const HORSE_LENGTH_M = 3;
 
 const endMark = (step, next, projection) => {
   const {trail, line} = step;

@@ -1,8 +1,7 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import {paperColours, paperType} from '../../constants/paperTheme';
-import {centredText, pillPath} from '../course/drawing/marks';
-import {letterCentre, project} from '../drawing';
+import {centredText, letterCentre, pillPath, project} from '../drawing';
 import {arenaSize, lettersOf} from '../dressage';
 import {advance, distance} from '../dressage/geometry';
 

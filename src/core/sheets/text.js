@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import zipObject from 'lodash/zipObject';
 import printFonts from '../../assets/data/printFonts.json';
 import {tenths} from '../drawing/paths';
+import {BASELINE_EM} from '../drawing/shapes';
 
 const WIDTHS_EM = mapValues(printFonts.families, ({widthsEm}) =>
   zipObject([...printFonts.characters], widthsEm),
@@ -9,9 +10,6 @@ const WIDTHS_EM = mapValues(printFonts.families, ({widthsEm}) =>
 
 // Other scripts and emoji come from the system's fonts, so these err on the wide side.
 const guessEm = character => (character < '\u2000' ? 0.8 : 1.3);
-
-// From the middle of a line down to its baseline.
-const BASELINE_EM = 0.36;
 
 // Any space but the one between a number and its unit.
 const WORD_BREAK = /(?<!\d) | (?!(?:c?m|s|min)\b)/;

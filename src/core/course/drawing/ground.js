@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 import {planColours as plan} from '../../../constants/courseTheme';
-import {gridPath, linePath} from '../../drawing/paths';
+import {arrowHeadPath, gridPath, linePath} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
+import {centredText, strokedPath} from '../../drawing/shapes';
 import {placePoint, rectangle} from '../geometry';
-import {arrowHeadPath, centredText, stroked} from './marks';
 
 const ENTRY_WIDTH_M = 3;
 const LETTER_PX = 12;
@@ -37,11 +37,8 @@ const entryShapes = (course, projection) => {
   const pixelM = 1 / projection.pxPerM;
   const place = (x, y) => placePoint({x, y}, entryPose(course));
   const halfM = Math.max(ENTRY_WIDTH_M / 2, 9 * pixelM);
-  const stroke = (points, colour, strokeWidth) => ({
-    type: 'path',
-    d: linePath(projection, points),
-    ...stroked(colour, strokeWidth),
-  });
+  const stroke = (points, colour, strokeWidth) =>
+    strokedPath(linePath(projection, points), colour, strokeWidth);
   const tail = place(0, -18 * pixelM);
   const posts = [-halfM, halfM].flatMap(x => [
     {...place(x, pixelM), jump: true},
@@ -126,17 +123,9 @@ export const groundShapes = (course, projection, sight = EVERYWHERE) => {
   const finePx = Math.min(1, projection.pxPerM / 8);
   return [
     {type: 'path', d: outline, fill: plan.floor},
-    {
-      type: 'path',
-      d: courseGridPath(course, 1, projection),
-      ...stroked(plan.gridFine, finePx),
-    },
-    {
-      type: 'path',
-      d: courseGridPath(course, 5, projection),
-      ...stroked(plan.gridBold, finePx),
-    },
-    {type: 'path', d: outline, ...stroked(plan.ink, 2)},
+    strokedPath(courseGridPath(course, 1, projection), plan.gridFine, finePx),
+    strokedPath(courseGridPath(course, 5, projection), plan.gridBold, finePx),
+    strokedPath(outline, plan.ink, 2),
     ...entryShapes(course, projection),
     ...endLetters(course, projection),
     ...metreMarks(course, projection, sight),

@@ -1,10 +1,10 @@
 import {colours} from '../../../constants/theme';
-import {tenths} from '../../drawing/paths';
+import {arrowHeadPath, dotPath, tenths} from '../../drawing/paths';
 import {createProjection, project} from '../../drawing/projection';
 import {middleOf} from '../camera';
 import {kindOf} from '../catalogue';
 import {labelSizePx} from '../labels';
-import {arrowHeadPath, dotPath, labelShapes} from './marks';
+import {labelShapes} from './labels';
 import {arrowReachPx, obstacleShapes} from './obstacles';
 
 const FRAME_GAP_PX = 3;

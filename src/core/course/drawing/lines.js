@@ -1,12 +1,18 @@
 import range from 'lodash/range';
 import {planColours as plan} from '../../../constants/courseTheme';
-import {linePath, tenths} from '../../drawing/paths';
+import {
+  arrowHeadPath,
+  dotPath,
+  linePath,
+  pillPath,
+  tenths,
+} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
+import {centredText} from '../../drawing/shapes';
 import {CAPTION_PX} from '../captions';
 import {kindOf} from '../catalogue';
 import {curveThrough, pointAlong, sampleCurve} from '../curve';
 import {distance} from '../geometry';
-import {arrowHeadPath, centredText, dotPath, pillPath} from './marks';
 
 const ARROW_EVERY_PX = 150;
 const MOST_ARROWS = 60;

@@ -1,10 +1,11 @@
 import clamp from 'lodash/clamp';
 import {planColours as plan} from '../../../constants/courseTheme';
-import {linePath, tenths} from '../../drawing/paths';
+import {dotPath, linePath, tenths} from '../../drawing/paths';
 import {project} from '../../drawing/projection';
+import {stroked} from '../../drawing/shapes';
 import {kindOf} from '../catalogue';
 import {placePoint} from '../geometry';
-import {dotPath, labelShapes, stroked} from './marks';
+import {labelShapes} from './labels';
 import {PART_DRAWINGS} from './parts';
 
 // From the ground up. Poles are drawn thicker than life from afar, or they would vanish.

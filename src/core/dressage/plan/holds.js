@@ -6,6 +6,7 @@ import {
   RHYTHMS,
   SADDLE_TO_HIPS_M,
   SADDLE_TO_SHOULDERS_M,
+  goesSideways,
 } from '../horse';
 import {axisDegAt} from '../play/lookup';
 import {secAtM} from './pace';
@@ -27,7 +28,7 @@ const PIVOTS_M = {hips: -SADDLE_TO_HIPS_M, shoulders: SADDLE_TO_SHOULDERS_M};
 
 /** On a shallow slant the legs step closer together, or they could not cross. */
 function narrowingM({key, shouldersDeg, hipsDeg}, {gait, speedMps}) {
-  if (gait === 'canter' || (key !== 'half-pass' && key !== 'leg-yield')) {
+  if (gait === 'canter' || !goesSideways(key)) {
     return 0;
   }
   const angleDeg = Math.max(Math.abs(shouldersDeg), Math.abs(hipsDeg));

@@ -6,6 +6,7 @@ import {
   distance,
   leftOfM,
   limit,
+  turnSizeDeg,
   wrapDeg,
 } from '../geometry';
 import {cutRadiusM, endOfPiece, leadInPerM, pieceFrom} from '../pieces';
@@ -47,8 +48,7 @@ export function stopBeside({x, y, headingDeg}, piece) {
  * a stop before the line's end point, and -1 for one after it.
  */
 export function stopTrimM(stop, end, way) {
-  const turn =
-    Math.abs(wrapDeg(stop.headingDeg - end.headingDeg)) * RAD_PER_DEG;
+  const turn = turnSizeDeg(end.headingDeg, stop.headingDeg) * RAD_PER_DEG;
   const asideM = Math.abs(leftOfM(stop, end, end.headingDeg));
   const aheadM = way * leftOfM(stop, end, end.headingDeg - 90);
   const neededM = Math.max(

@@ -2,7 +2,7 @@
 // apart in canter. They show only once the line has its speeds.
 import minBy from 'lodash/minBy';
 
-import {bearingDeg, wrapDeg} from '../geometry';
+import {bearingDeg, turnSizeDeg} from '../geometry';
 import {pieceClearanceM} from '../pieces';
 import {bodyAt} from '../play/body';
 import {indexAt} from '../play/lookup';
@@ -48,7 +48,7 @@ function turnsTooFast(run, fromSec, toSec) {
   let beforeDeg = facingDeg(fromSec - sampleSec);
   for (let sec = fromSec; sec < toSec + sampleSec; sec += sampleSec) {
     const deg = facingDeg(sec);
-    if (Math.abs(wrapDeg(deg - beforeDeg)) > MAX_TURN_DEG_PER_SEC * sampleSec) {
+    if (turnSizeDeg(beforeDeg, deg) > MAX_TURN_DEG_PER_SEC * sampleSec) {
       return true;
     }
     beforeDeg = deg;

@@ -1,5 +1,6 @@
 // A run is all that is ridden between two fades. It is made of passes: one for
 // each step, or for each repeat of an open line.
+import {splitBefore} from '../../lists';
 import {wrapDeg} from '../geometry';
 import {alongSpot} from '../spot';
 import {planCarriage} from './carriage';
@@ -15,18 +16,6 @@ const BUSY_EDGE_SEC = 0.4;
 const TURN_EDGE_SEC = 0.15;
 const SHORT_LINE_SEC = 2;
 const FAST_LINE_MPS = 3;
-
-/** Splits a list before each item for which `startsGroup` holds. */
-export function splitBefore(items, startsGroup) {
-  const groups = [];
-  items.forEach((item, index) => {
-    if (!index || startsGroup(item, items[index - 1])) {
-      groups.push([]);
-    }
-    groups[groups.length - 1].push(item);
-  });
-  return groups;
-}
 
 function edgeSec({route: {spot, setting}, startSec, endSec}, neighbour) {
   if (!spot || neighbour.route.spot) {

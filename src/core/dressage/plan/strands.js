@@ -2,7 +2,7 @@
 // to. Turns are rounded between strands, so a corner can span several steps.
 import sumBy from 'lodash/sumBy';
 
-import {wrapDeg} from '../geometry';
+import {turnSizeDeg} from '../geometry';
 import {alongPiece, endOfPiece} from '../pieces';
 
 // The share at either end of lateral work, or of a figure, that a turn may take.
@@ -11,7 +11,7 @@ const FIGURE_END_SHARE = 0.2;
 
 const runsOn = (before, after) =>
   Math.abs(before.yawDeg - after.yawDeg) < 1e-6 &&
-  Math.abs(wrapDeg(endOfPiece(before).headingDeg - after.headingDeg)) < 1e-6;
+  turnSizeDeg(after.headingDeg, endOfPiece(before).headingDeg) < 1e-6;
 
 function endShareOf({pieces, posture}) {
   if (pieces.some(piece => piece.turnDegPerM)) {

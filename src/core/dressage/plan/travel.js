@@ -1,4 +1,6 @@
 // Plans the passes between two stops as one phase of a run.
+import times from 'lodash/times';
+
 import {limit} from '../geometry';
 import {variantOf} from '../movements';
 import {gaitsOf, paceSpansOf} from './changes';
@@ -34,7 +36,7 @@ function countsOf({route, marks, repeat, startSec, endSec}, pace) {
     return repeats > 1 ? [{...count, total: repeats, everySec: 0}] : [];
   }
   const total = kind ? sections.length : repeats;
-  return Array.from({length: total}, (_, index) => ({
+  return times(total, index => ({
     kind: kind || 'repeat',
     startSec: index
       ? secAtM(pace, marks[(index * sections.length) / total].atM)

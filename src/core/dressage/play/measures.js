@@ -1,4 +1,5 @@
 import {leftOfM, sideOfSign, wrapDeg} from '../geometry';
+import {goesSideways} from '../horse';
 import {bodyAt} from './body';
 import {underBody} from './hooves';
 import {itemAt} from './lookup';
@@ -66,7 +67,7 @@ export function lateralAt(ride, askedSec) {
   };
   // The angle belongs to the end that leaves the line, or to the whole body.
   const offLineDeg = work.key.startsWith('shoulder') ? shouldersDeg : hipsDeg;
-  const isSideways = work.key === 'half-pass' || work.key === 'leg-yield';
+  const isSideways = goesSideways(work.key);
   return {
     key: work.key,
     side: sideOfSign(inward),

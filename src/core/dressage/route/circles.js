@@ -1,6 +1,13 @@
 // Circles and their parts, as shapes (see lines.js).
 import {ARENA_WIDTH_M, inwardDeg} from '../arena';
-import {RAD_PER_DEG, advance, bearingDeg, distance} from '../geometry';
+import {
+  RAD_PER_DEG,
+  advance,
+  bearingDeg,
+  distance,
+  squareDeg,
+  turnSizeDeg,
+} from '../geometry';
 import {fieldOf} from '../movements';
 import {
   TRACK_INSET_M,
@@ -13,7 +20,6 @@ import {
   straight,
   straightBetween,
 } from '../pieces';
-import {squareDeg, turnSizeDeg} from './rein';
 
 const MAX_RETURN_DEG = 80;
 

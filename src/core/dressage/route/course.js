@@ -1,5 +1,5 @@
 // A course is a shape laid out to one side, with the ways it starts and ends.
-import {bearingDeg, signOfSide} from '../geometry';
+import {bearingDeg, signOfSide, turnSizeDeg} from '../geometry';
 import {fieldOf} from '../movements';
 import {endOfPiece, pieceClearanceM} from '../pieces';
 import {alongSpot} from '../spot';
@@ -7,13 +7,7 @@ import {circle, figureEight, halfCircle, halfCircleReturn} from './circles';
 import {inPosition, lateralLine, zigZag} from './lateral';
 import {line} from './lines';
 import {loop, serpentine} from './loops';
-import {
-  ABOUT_TURN_DEG,
-  reinAtWall,
-  reinOfLine,
-  sideOfTurn,
-  turnSizeDeg,
-} from './rein';
+import {ABOUT_TURN_DEG, reinAtWall, reinOfLine, sideOfTurn} from './rein';
 import {onTheSpot} from './spots';
 
 const SHAPES = {

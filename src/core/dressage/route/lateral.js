@@ -1,5 +1,7 @@
 // Lateral work, as shapes (see lines.js). A section's `posture` holds angles
 // to the line of travel, positive towards its `bendSide`.
+import times from 'lodash/times';
+
 import {cornerBetween} from '../arena';
 import {
   RAD_PER_DEG,
@@ -8,6 +10,7 @@ import {
   between,
   distance,
   limit,
+  turnSizeDeg,
   wrapDeg,
 } from '../geometry';
 import {POSTURES} from '../horse';
@@ -65,7 +68,7 @@ function sideways(postureFor, from, to, axisDeg, arenaLengthM) {
   return {
     side,
     letter: to,
-    slantDeg: Math.abs(wrapDeg(bearingDeg(from, to) - axisDeg)),
+    slantDeg: turnSizeDeg(axisDeg, bearingDeg(from, to)),
     posture: postureFor(side, angleDeg, null),
     pieces: [{...piece, yawDeg: -side * angleDeg}],
   };
@@ -140,7 +143,7 @@ export function zigZag({step, from, to, arenaLengthM}, side) {
   if (Math.atan2(depthM, firstLegM) > MAX_SLANT_DEG * RAD_PER_DEG) {
     return {reason: 'too-tight'};
   }
-  const turns = Array.from({length: reversals}, (_, index) =>
+  const turns = times(reversals, index =>
     advance(
       between(from, to, (index + 0.5) / reversals),
       axisDeg + (index % 2 ? -side : side) * 90,

@@ -19,6 +19,7 @@ import {
   insidePoint,
   straight,
 } from '../pieces';
+import {arcRadiusM} from '../timing';
 
 const REACH_M = CENTRE_X - TRACK_INSET_M;
 const LEAVE_TRACK_RADIUS_M = 5;
@@ -84,7 +85,7 @@ export function loop({step, from, to, arenaLengthM, minRadiusM}, side) {
   );
   const chordM = distance(start, end) / loops;
   const slantDeg = (2 * Math.atan2(2 * depthM, chordM)) / RAD_PER_DEG;
-  const radiusM = (chordM ** 2 / 4 + depthM ** 2) / (2 * depthM);
+  const radiusM = arcRadiusM(chordM, depthM);
   const endRadiusM = Math.min(LEAVE_TRACK_RADIUS_M, radiusM / 2);
   if (slantDeg > 90 || endRadiusM < minRadiusM) {
     return {reason: 'too-tight'};

@@ -7,9 +7,6 @@ export const ABOUT_TURN_DEG = 120;
 const signBeyond = (value, least) =>
   Math.abs(value) > least ? Math.sign(value) : 0;
 
-export const turnSizeDeg = (fromDeg, toDeg) =>
-  Math.abs(wrapDeg(toDeg - fromDeg));
-
 /** The rein at a point on the boards; 0 elsewhere, or square to them. */
 export function reinAtWall(point, headingDeg, arena) {
   const inward = inwardDeg(point, arena);
@@ -35,6 +32,3 @@ export function isAlongWall(from, to, arena) {
   const inward = inwardDeg(from, arena);
   return inward !== null && inward === inwardDeg(to, arena);
 }
-
-/** The nearest heading along or across the arena. */
-export const squareDeg = headingDeg => 90 * Math.round(headingDeg / 90);

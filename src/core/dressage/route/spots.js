@@ -1,7 +1,7 @@
 // Halts, rein-back, piaffe and turns, as shapes (see lines.js) that give a
 // `spot` in place of sections.
 import {inwardDeg} from '../arena';
-import {advance, distance, wrapDeg} from '../geometry';
+import {advance, distance, squareDeg, turnSizeDeg, wrapDeg} from '../geometry';
 import {
   SADDLE_TO_HIPS_M,
   SADDLE_TO_SHOULDERS_M,
@@ -10,7 +10,7 @@ import {
 import {fieldOf} from '../movements';
 import {clearanceM, insidePoint} from '../pieces';
 import {alongSpot, shiftForRoom, standingAt} from '../spot';
-import {ABOUT_TURN_DEG, reinAtWall, squareDeg, turnSizeDeg} from './rein';
+import {ABOUT_TURN_DEG, reinAtWall} from './rein';
 
 const TURN_LEEWAY_DEG = 45;
 const PART_TURN_DEG = 30;
