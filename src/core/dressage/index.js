@@ -1,6 +1,5 @@
 export {
   arenaSize,
-  cornerBetween,
   inwardDeg,
   isPointName,
   lettersOf,
@@ -14,10 +13,9 @@ export {
   gaitOf,
   movementOf,
   paceSpeedMps,
-  stepSpeedMps,
   variantOf,
 } from './movements';
-export {pointNamesOf, timeRoutine, timeStep} from './timing';
+export {pointNamesOf, staysOnSpot, timeRoutine, timeStep} from './timing';
 export {outlineRide, tightIdsOf} from './outline';
 export {planRide} from './planRide';
 export {checkStep} from './problems';

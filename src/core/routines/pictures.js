@@ -1,15 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import {palettes} from '../../constants/stageTheme';
+import {arenaLayers, ghostPoses, horsesLayer, stepLine} from '../drawing';
 import {
-  arenaLayers,
-  createProjection,
-  ghostPoses,
-  horseShape,
-  horsesLayer,
-  linePath,
-  stepLine,
-} from '../drawing';
-import {planRide, pointNamesOf, poseAt, riddenLine} from '../dressage';
+  planRide,
+  pointNamesOf,
+  poseAt,
+  riddenLine,
+  staysOnSpot,
+  timeStep,
+} from '../dressage';
 
 const palette = palettes.page;
 // Past this, a whole routine's lines are a tangle that says nothing.
@@ -58,6 +57,23 @@ function linesByGait(ride) {
 export const overviewLayers = (layout, ride) =>
   arenaLayers({layout, palette, lines: ride ? linesByGait(ride) : []});
 
+/** The steps to plan for one step's picture. Work on one spot is placed as a whole, so it is never cut. */
+function sliceAround(routine, index) {
+  const isOnSpot = step =>
+    step && staysOnSpot(step, timeStep(step, routine).lengthM);
+  const cutsSpot = at =>
+    isOnSpot(routine.steps[at - 1]) && isOnSpot(routine.steps[at]);
+  let fromIndex = Math.max(index - STEPS_AROUND, 0);
+  let toIndex = index + STEPS_AROUND + 1;
+  while (cutsSpot(fromIndex)) {
+    fromIndex -= 1;
+  }
+  while (cutsSpot(toIndex)) {
+    toIndex += 1;
+  }
+  return {fromIndex, toIndex};
+}
+
 /**
  * The layers of the arena with one step between its fainter neighbours. With
  * `ridesOn` the horse has ridden that step and waits for the next.
@@ -65,12 +81,9 @@ export const overviewLayers = (layout, ride) =>
 export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
   const step = routine.steps[index];
   const names = step ? pointNamesOf(step) : [];
-  const fromIndex = Math.max(index - STEPS_AROUND, 0);
-  const ride = planRide(routine, {
-    fromIndex,
-    toIndex: index + STEPS_AROUND + 1,
-  });
-  const at = index - fromIndex;
+  const slice = sliceAround(routine, index);
+  const ride = planRide(routine, slice);
+  const at = index - slice.fromIndex;
   return arenaLayers({
     layout,
     palette,
@@ -79,43 +92,8 @@ export function stepLayers({layout, routine, index, ridesOn, isPicker}) {
       ...(ridesOn ? [] : stepLine(ride, at + 1, FAINT)),
       ...stepLine(ride, at, ridesOn ? FAINT : BOLD),
     ],
-
     activePoints: ridesOn ? names.slice(-1) : names,
     // A picker's letters are its buttons.
     hasLetters: !isPicker,
   });
-}
-
-// Each is ridden up the picture on the left rein, the wall on its right.
-const SHOWN_ON = {'half-pass': 'FX', 'leg-yield': 'FX', 'zig-zag': 'DG'};
-const PICTURE_M = 3.7;
-
-/** A lateral movement's position from above, with its line of travel and the wall. */
-export function positionPicture(movementKey, sizePx) {
-  const [from, to] = SHOWN_ON[movementKey] ?? 'FM';
-  const step = {movementKey, gait: 'trot', from, to};
-  const ride = planRide({arena: '20x60', steps: [step]});
-  const {fromSec, toSec} = ride.steps[0].held;
-  const pose = poseAt(ride, (fromSec + toSec) / 2);
-  const projection = createProjection({
-    pxPerM: sizePx / PICTURE_M,
-    centreM: pose,
-    centrePx: {x: sizePx / 2, y: sizePx / 2},
-  });
-  const stroke = (points, colour, strokeWidth) => ({
-    type: 'path',
-    d: linePath(projection, points),
-    fill: 'none',
-    stroke: colour,
-    strokeWidth,
-  });
-  const wall = [-1, 1].map(way => ({x: 20.4, y: pose.y + way * PICTURE_M}));
-  return [
-    stroke(wall, palette.boards, 2.5),
-    {
-      ...stroke(riddenLine(ride, 0), palette.letter, 1),
-      strokeDasharray: '3 3',
-    },
-    horseShape(pose, {projection, palette, detail: 'plain'}),
-  ];
 }
