@@ -130,7 +130,7 @@ test('the list follows a jump, keeps its place, and starts a search at the top',
     ),
   );
   const list = page.getByTestId('library-list');
-  await list.evaluate(view => view.scrollTo(0, 1e6));
+  await list.evaluate(view => view.scrollBy(0, 1e6));
   const last = libraryRow(page, 'Course 299.');
   await expect(last).toBeInViewport();
   // Opened as the scrolling ends, so that the hidden list gets its last scroll event.

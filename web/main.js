@@ -1,4 +1,4 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, InteractionManager} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {App} from '../App';
 import {name} from '../app.json';
@@ -6,6 +6,8 @@ import i18n from '../src/i18n';
 
 // Hides the tabs out of view, as on a phone, instead of stacking them beneath.
 enableScreens();
+// Lists then draw on by a timer: Chromium can withhold the idle callback that they would wait for.
+InteractionManager.setDeadline(16);
 // Fetched at once, so that no later screen needs the server.
 document.fonts.forEach(font => font.load());
 // Asks the browser not to evict the library when the disk runs low.

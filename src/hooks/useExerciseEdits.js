@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
-import {moveEntry, removeEntry} from '../core/lists';
-import {withExercise} from '../core/plans';
+import {moveEntry, putEntry, removeEntry} from '../core/lists';
 import {useDocumentActions} from './useDocument';
 
 /** The changes that can be made to the open plan's exercises. */
@@ -11,7 +10,7 @@ export const useExerciseEdits = () => {
       edit(plan => ({...plan, exercises: recipe(plan.exercises)}), options);
     return {
       put: (exercise, options) =>
-        change(all => withExercise(all, exercise), options),
+        change(all => putEntry(all, exercise), options),
       move: (fromIndex, toIndex) =>
         change(all => moveEntry(all, fromIndex, toIndex)),
       remove: id => change(all => removeEntry(all, id)),

@@ -77,7 +77,9 @@ const createRowLayout = (listRef, latestRows, usualHeightPx) => {
     listProps: {
       scrollEventThrottle: 16,
       onScroll: ({nativeEvent}) => {
-        layout.scrollPx = nativeEvent.contentOffset.y;
+        if (nativeEvent.layoutMeasurement.height) {
+          layout.scrollPx = nativeEvent.contentOffset.y;
+        }
       },
       onLayout: ({nativeEvent}) => {
         layout.viewPx = nativeEvent.layout.height;

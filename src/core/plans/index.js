@@ -1,4 +1,3 @@
-export {putEntry as withExercise} from '../lists';
 export {totalMinutes} from './exercises';
 export {
   TEMPLATES,

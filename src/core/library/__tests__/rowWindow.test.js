@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
-import {coversRows, rowWindow} from '..';
+import {coversRows, recycledIndexes, rowWindow} from '..';
 
 const thirds = (min, max) =>
   fc.integer({min: 3 * min, max: 3 * max}).map(count => count / 3);
@@ -26,7 +26,8 @@ describe('the window of rows', () => {
   it('holds every row in view, in overscroll too', () => {
     fc.assert(
       fc.property(anyView, view => {
-        const {from, to} = rowWindow(view);
+        const {from, count} = rowWindow(view);
+        const to = from + count;
         expect(from).toBeGreaterThanOrEqual(0);
         expect([from, to].every(Number.isInteger)).toBe(true);
         expect(rowsInView(view).filter(row => row < from || row >= to)).toEqual(
@@ -44,4 +45,23 @@ describe('the window of rows', () => {
       ),
     );
   });
+});
+
+test('recycling draws each row of the window once, and moves no view', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(500),
+      fc.nat(500),
+      fc.integer({min: 1, max: 40}),
+      (from, restedFrom, count) => {
+        const at = start => recycledIndexes({from: start, count}, restedFrom);
+        const viewsAt = start => at(start).map(index => index % count);
+        expect(at(restedFrom)).toEqual(range(restedFrom, restedFrom + count));
+        expect(at(from).sort((a, b) => a - b)).toEqual(
+          range(from, from + count),
+        );
+        expect(viewsAt(from)).toEqual(viewsAt(restedFrom));
+      },
+    ),
+  );
 });

@@ -4,6 +4,7 @@ import uniqueId from 'lodash/uniqueId';
 import {FOCUSES, LANGUAGES, LEVELS} from '../../../constants/enumerations';
 import i18n from '../../../i18n';
 import {parseItem} from '../../library';
+import {putEntry} from '../../lists';
 import {
   TEMPLATES,
   builtInLinkRows,
@@ -12,7 +13,6 @@ import {
   planFromTemplate,
   readyMadeExercises,
   totalMinutes,
-  withExercise,
 } from '..';
 
 const NOW = '2027-01-01T10:00:00.000Z';
@@ -106,10 +106,10 @@ test('filters combine with AND, and the lessons built round a focus lead', () =>
   );
 });
 
-test('withExercise keeps a known exercise in its place and adds a new one last', () => {
+test('putEntry keeps a known exercise in its place and adds a new one last', () => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.nat(9)), fc.nat(9), (ids, id) => {
-      const after = withExercise(
+      const after = putEntry(
         ids.map(each => ({id: each, minutes: 1})),
         {id, minutes: 7},
       );
