@@ -53,6 +53,33 @@ test("lasts the editor's total whatever frames are dropped, ends and replays", a
   await expect(time(page)).toHaveText('0:01');
 });
 
+test('the second half of a double tap on Play presses nothing', async ({
+  page,
+}) => {
+  await openItem(page, lesson());
+  const {x, y, width, height} = await button(page, 'Play').boundingBox();
+  const spot = {x: x + width * 0.75, y: y + height / 2};
+  // Timers stand still, so that a slow machine cannot part the two taps.
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    const held = [];
+    window.setTimeout = (...timer) =>
+      timer[1] > 100 ? -held.push(timer) : startTimer(...timer);
+    window.releaseTimers = () => {
+      window.setTimeout = startTimer;
+      held.forEach(timer => window.setTimeout(...timer));
+    };
+  });
+  await page.touchscreen.tap(spot.x, spot.y);
+  await caption(page).waitFor();
+  await page.touchscreen.tap(spot.x, spot.y);
+  await page.evaluate(() => window.releaseTimers());
+  await toggle(page, 'Rehearse').tap({trial: true});
+  await expect(toggle(page, 'Rehearse')).not.toBeChecked();
+  await page.touchscreen.tap(spot.x, spot.y);
+  await expect(toggle(page, 'Rehearse')).toBeChecked();
+});
+
 test('changes speed, pauses, and pauses in the background', async ({page}) => {
   await play(page, lesson());
   await button(page, 'Speed: 1×').tap();

@@ -11,6 +11,7 @@ import {MovementList} from './MovementList';
 import {ScrubBar} from './ScrubBar';
 import {Stage} from './Stage';
 import {StageBar} from './StageBar';
+import {TapShield} from './TapShield';
 import {Tools} from './Tools';
 import {Transport} from './Transport';
 
@@ -93,15 +94,18 @@ export const Player = ({routine, ride, startStepIndex}) => {
           ]}>
           <Caption {...shown} />
           <ScrubBar {...shown} />
-          <Transport
-            {...{controls, speed, mode, playing, ended, waiting}}
-            compact={isLow}
-          />
-          <Tools
-            controls={controls}
-            isRehearsing={mode === 'rehearse'}
-            onOpenList={isWide ? null : openList}
-          />
+          <View>
+            <Transport
+              {...{controls, speed, mode, playing, ended, waiting}}
+              compact={isLow}
+            />
+            <Tools
+              controls={controls}
+              isRehearsing={mode === 'rehearse'}
+              onOpenList={isWide ? null : openList}
+            />
+            <TapShield />
+          </View>
         </View>
       </View>
       {isListOpen && (
