@@ -8,7 +8,6 @@ import {movementName} from '../../core/routines';
 import {useLoopSec} from '../../hooks/useLoopSec';
 import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
-import {Shapes} from '../arena';
 import {LoopingHorse} from './LoopingHorse';
 
 /** The horse with the rider's aids marked on it, and which side is the inside. */
@@ -17,7 +16,7 @@ export const AidsStage = ({demonstration, phase, size, chosen}) => {
   const {key, side} = demonstration;
   const sec = useLoopSec(demonstration, phase);
   const overlay = useMemo(
-    () => <Shapes shapes={aidShapes(demonstration, palettes.stage, chosen)} />,
+    () => aidShapes(demonstration, palettes.stage, chosen),
     [demonstration, chosen],
   );
   return (

@@ -14,6 +14,9 @@ import {MusicLine} from './MusicLine';
 const LONG_TITLE_CHARS = 22;
 const NOTE_LINES = 5;
 
+// Android drops a view that only lays out its children, and its live region with it.
+const LIVE = {'aria-live': 'polite', collapsable: false};
+
 const aheadText = (next, {mode, waiting, ended}, t) => {
   if (!next) {
     return t(ended ? 'simulation.finished' : 'simulation.lastMovement');
@@ -54,7 +57,7 @@ export const Caption = ({routine, ride, playback}) => {
         <View
           style={[styles.bar, {backgroundColor: stageColours.gait[gait]}]}
         />
-        <View aria-live="polite" aria-atomic style={styles.fill}>
+        <View {...LIVE} aria-atomic style={styles.fill}>
           <AppText
             variant={title.length > LONG_TITLE_CHARS ? 'strong' : 'heading'}
             testID="movement-title"
@@ -74,7 +77,7 @@ export const Caption = ({routine, ride, playback}) => {
         )}
       </View>
       {longestNote ? (
-        <View aria-live="polite">
+        <View {...LIVE}>
           {/* Holds the room for the longest note, so that the stage keeps its size. */}
           <AppText
             aria-hidden
@@ -93,6 +96,7 @@ export const Caption = ({routine, ride, playback}) => {
         </View>
       ) : null}
       <View
+        {...LIVE}
         aria-live={waiting ? 'polite' : 'off'}
         style={[styles.row, styles.ahead]}>
         <AppText

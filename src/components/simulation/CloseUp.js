@@ -10,7 +10,7 @@ import {MovingHorse} from './MovingHorse';
 
 /**
  * Follows the horse of `ride` at the shared time `sec`, clear of the `covered` margins.
- * `overlay` is SVG in the horse's frame: millimetres from the saddle, the nose up.
+ * `overlay` is shapes in the horse's frame: millimetres from the saddle, the nose up.
  * For a clock that loops, `repeatM` is the {x, y} travelled in one loop: the ground's patterns
  * then repeat over that distance, which hides the jump back.
  */
@@ -64,9 +64,9 @@ export const CloseUp = memo(
           scene={scene}
           pxPerM={camera.layout.projection.pxPerM}
           salutes={salutes}
-          detail="hooves">
-          {overlay}
-        </MovingHorse>
+          detail="hooves"
+          overlay={overlay}
+        />
       </View>
     );
   },

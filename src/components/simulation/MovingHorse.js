@@ -1,4 +1,5 @@
 import {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 
 import {palettes} from '../../constants/stageTheme';
@@ -22,7 +23,7 @@ const NO_SALUTES = [];
 
 /** The horse of a scene from `core/playback`, in the colour of its gait. */
 export const MovingHorse = memo(
-  ({ride, sec, scene, pxPerM, detail, salutes = NO_SALUTES, children}) => {
+  ({ride, sec, scene, pxPerM, detail, salutes = NO_SALUTES, overlay}) => {
     const salute = useSampled(() => {
       'worklet';
       return saluteAt(salutes, sec.value);
@@ -53,9 +54,18 @@ export const MovingHorse = memo(
           legs={scene}
           layers={layers}
           boxMm={HORSE_BOX_MM}
-          pxPerMm={pxPerMm}>
-          {children}
-        </MovingLayers>
+          pxPerMm={pxPerMm}
+        />
+        {/* Apart from the horse, or Android would repaint it at every frame. */}
+        {overlay && (
+          <View style={StyleSheet.absoluteFill}>
+            <MovingLayers
+              layers={[{shapes: overlay}]}
+              boxMm={HORSE_BOX_MM}
+              pxPerMm={pxPerMm}
+            />
+          </View>
+        )}
       </MovingView>
     );
   },

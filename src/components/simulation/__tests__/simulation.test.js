@@ -1,13 +1,14 @@
 import Slider from '@react-native-community/slider';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {G, Path} from 'react-native-svg';
 import {runOnUIAsync, scheduleOnRN} from 'react-native-worklets';
 import '../../../i18n';
 import {routineOf} from '../../../core/dressage/__tests__/routines';
 import {SimulationScreen} from '../../../screens/SimulationScreen';
+import {Ghosts} from '../Ghosts';
 
 const mockNavigation = {addListener: () => () => {}, popTo: jest.fn()};
 jest.mock('@react-navigation/native', () => ({
@@ -68,6 +69,7 @@ beforeAll(async () => {
   await runOnUIAsync(() => {});
   jest.useFakeTimers();
 });
+beforeEach(() => trigger.mockClear());
 
 it('hands the UI thread nothing but worklets', () => {
   start();
@@ -110,6 +112,24 @@ it('animates only the SVG props that phones can', () => {
       animated.flatMap(({transform = []}) => transform.flatMap(Object.keys)),
     ),
   ).toEqual(new Set(['translateX', 'translateY', 'rotate', 'scaleY']));
+});
+
+it('fades its ghosts in two groups, since each costs Android a bitmap', () => {
+  start();
+  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 24);
+  pass(100);
+  const groups = screen.UNSAFE_getByType(Ghosts.type).findAllByType(G);
+  const opacities = groups.map(({props}) => props.opacity);
+  expect(opacities.filter(opacity => opacity < 1)).toEqual([0.26, 0.5]);
+  expect(opacities.filter(opacity => opacity === 1).length).toBeGreaterThan(2);
+});
+
+it('keeps its live regions from being flattened away on Android', () => {
+  start();
+  const regions = screen
+    .UNSAFE_getAllByType(View)
+    .filter(({props}) => props['aria-live']);
+  expect(regions.map(({props}) => props.collapsable)).toEqual([false, false]);
 });
 
 it('renders when the second changes, not for each frame', () => {
