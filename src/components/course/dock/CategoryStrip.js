@@ -1,4 +1,5 @@
 import {memo, useRef} from 'react';
+import {View} from 'react-native';
 import {OBSTACLE_CATEGORIES} from '../../../core/course';
 import {useTranslation} from '../../../hooks/useTranslation';
 import {Chip} from '../../Chip';
@@ -20,13 +21,13 @@ export const CategoryStrip = memo(({category, onCategory}) => {
   return (
     <Strip ref={strip} role="radiogroup" aria-label={t('course.category')}>
       {OBSTACLE_CATEGORIES.map(each => (
-        <Chip
-          key={each}
-          label={t(`obstacleCategories.${each}`)}
-          selected={each === category}
-          onLayout={each === category ? reveal : undefined}
-          onPress={() => onCategory(each)}
-        />
+        <View key={each} onLayout={each === category ? reveal : undefined}>
+          <Chip
+            label={t(`obstacleCategories.${each}`)}
+            selected={each === category}
+            onPress={() => onCategory(each)}
+          />
+        </View>
       ))}
     </Strip>
   );
