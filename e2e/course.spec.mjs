@@ -46,6 +46,15 @@ test('check 2: create and find a course', async ({page, finger}) => {
   await expect(page.getByTestId('course-fences')).toHaveText('3');
 });
 
+test('the obstacles reopen on the category last used', async ({page}) => {
+  await createItem(page, 'course');
+  await button(page, 'Obstacles').tap();
+  await page.getByRole('radio').last().tap();
+  await button(page, 'Close').tap();
+  await button(page, 'Obstacles').tap();
+  await expect(page.getByRole('radio').last()).toBeInViewport();
+});
+
 test('check 3: arena resize', async ({page}) => {
   const points = [
     {x: 4, y: 10},

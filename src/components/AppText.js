@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 import {memo} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {Platform, StyleSheet, Text} from 'react-native';
 import {maxTextScale, type} from '../constants/theme';
 import {useColours} from '../hooks/useColours';
 
@@ -21,6 +21,10 @@ export const AppText = memo(
   }) => (
     <Text
       maxFontSizeMultiplier={maxTextScale(variant)}
+      // Android's Text ignores `aria-live`.
+      accessibilityLiveRegion={
+        Platform.OS === 'android' ? rest['aria-live'] : undefined
+      }
       style={[variants[variant], tonesOf(useColours())[tone], style]}
       {...rest}
     />

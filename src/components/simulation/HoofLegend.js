@@ -6,10 +6,10 @@ import {HOOVES} from '../../core/drawing';
 import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 
-export const HoofLegend = memo(({style}) => {
+export const HoofLegend = memo(() => {
   const {t} = useTranslation();
   return (
-    <View style={[styles.legend, style]}>
+    <View style={styles.legend}>
       {[HOOVES.slice(0, 2), HOOVES.slice(2)].map(pair => (
         <View key={pair[0]} style={styles.pair}>
           {pair.map(hoof => (
