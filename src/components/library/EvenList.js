@@ -6,6 +6,21 @@ import {useRowWindow} from '../../hooks/useRowWindow';
 
 const REST_MS = 300;
 
+// Apart from the ScrollView, which scrolling then need not redraw.
+const RowsNearView = ({ref, rows, rowPx, renderRow}) => {
+  const [{from, count}, follow] = useRowWindow(rowPx);
+  useImperativeHandle(ref, () => ({follow}));
+  // Moving a view costs as much as mounting it, so they return to reading order only at rest.
+  const restedFrom = useRested(from, REST_MS);
+  return recycledIndexes({from, count}, restedFrom)
+    .filter(index => index < rows.length)
+    .map(index => (
+      <Fragment key={index % count}>
+        {renderRow(rows[index], index * rowPx)}
+      </Fragment>
+    ));
+};
+
 /**
  * A virtual list of rows `rowPx` high, placed by `renderRow(row, topPx)`. A row that leaves at one
  * end is rewritten for the other, since mounting rows, as FlatList does, drops frames.
@@ -21,12 +36,8 @@ export const EvenList = ({
   ...rest
 }) => {
   const scroll = useRef(null);
-  const [{from, count}, follow] = useRowWindow(rowPx);
-  // Moving a view costs as much as mounting it, so they return to reading order only at rest.
-  const restedFrom = useRested(from, REST_MS);
-  const indexes = recycledIndexes({from, count}, restedFrom).filter(
-    index => index < rows.length,
-  );
+  const drawn = useRef(null);
+  const follow = change => drawn.current?.follow(change);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => {
       scroll.current.scrollTo({y: 0, animated: false});
@@ -53,11 +64,12 @@ export const EvenList = ({
       }}
       {...rest}>
       <View style={{height: rows.length * rowPx}}>
-        {indexes.map(index => (
-          <Fragment key={index % count}>
-            {renderRow(rows[index], index * rowPx)}
-          </Fragment>
-        ))}
+        <RowsNearView
+          ref={drawn}
+          rows={rows}
+          rowPx={rowPx}
+          renderRow={renderRow}
+        />
       </View>
     </ScrollView>
   );
