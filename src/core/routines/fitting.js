@@ -5,6 +5,8 @@ import {travels} from './nextStep';
 import {checkAt, isSamePoint} from './place';
 
 const CORNER_LETTER_M = 6;
+// B to H in 20x40. A steeper line into a corner is not ridden as a diagonal.
+const SHORTEST_DIAGONAL_M = 14;
 // Less than this along the arena, and the horse is heading for neither end.
 const MIN_ALONG_SHARE = 0.3;
 
@@ -19,8 +21,8 @@ export function slotsOf({movementKey}) {
 }
 
 /**
- * What a rider means by a line between the long sides: K to F on the way to A
- * goes round by A, and H to F passes X.
+ * What a rider means by a line between the long sides: K or V to F on the way
+ * to A goes round by A, and H to F passes X.
  */
 function impliedVia(step, {before, arena}) {
   const [from, to] = [step.from, step.to].map(name => pointOf(name, arena));
@@ -32,8 +34,8 @@ function impliedVia(step, {before, arena}) {
   const along = before ? Math.sin(before.headingDeg * RAD_PER_DEG) : 0;
   if (shape === 'line' && Math.abs(along) > MIN_ALONG_SHARE) {
     const aheadM = (to.y - from.y) * Math.sign(along);
-    const toShortSideM = along > 0 ? lengthM - from.y : from.y;
-    if (aheadM < 0 || (aheadM === 0 && toShortSideM <= CORNER_LETTER_M)) {
+    const endsInCorner = (along > 0 ? lengthM - to.y : to.y) <= CORNER_LETTER_M;
+    if (aheadM < (endsInCorner ? SHORTEST_DIAGONAL_M : 0)) {
       return along > 0 ? 'C' : 'A';
     }
   }

@@ -138,6 +138,15 @@ describe('the ends on offer', () => {
     const across = withPoint(round, 'via', 'D', place);
     expect(wayOf(withPoint(across, 'to', 'P', place))).toBe('K D P');
   });
+
+  test.each([
+    ['B R', 'R C H'],
+    ['F B', 'B H'],
+  ])('after %s, reach H by %s', (before, way) => {
+    const earlier = [line('working-trot', before)];
+    const draft = stepAfter(earlier, 'working-trot');
+    expect(wayOf(withPoint(draft, 'to', 'H', placeAfter(earlier)))).toBe(way);
+  });
 });
 
 test('the side is asked for only where both can be ridden', () => {
