@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
-import {TranslationProvider} from '../hooks/useTranslation';
+import {LaggingTranslation} from '../hooks/useTranslation';
 import {CrashBoundary} from './CrashBoundary';
 
 /** A tab out of view is drawn, and changes language, only after the one in view. */
@@ -9,9 +9,9 @@ export const TabPage = ({children}) => {
   const isDue = useDeferredValue(true, isInView);
   return (
     (isInView || isDue) && (
-      <TranslationProvider lags={!isInView}>
+      <LaggingTranslation lags={!isInView}>
         <CrashBoundary>{children}</CrashBoundary>
-      </TranslationProvider>
+      </LaggingTranslation>
     )
   );
 };

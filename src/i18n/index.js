@@ -28,10 +28,13 @@ i18next.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
-// A redraw asks for the same texts again, and resolving one costs more than drawing it.
-i18next.t = memoize(i18next.t, (key, options) =>
-  JSON.stringify([i18next.language, key, options]),
-);
-i18next.t.cache = new QuickLRU({maxSize: REMEMBERED_TEXTS});
+/** The language's `t`. It remembers its texts, since resolving one costs more than drawing it. */
+export const translatorFor = memoize(language => {
+  const t = memoize(i18next.getFixedT(language), (key, values) =>
+    values ? key + JSON.stringify(values) : key,
+  );
+  t.cache = new QuickLRU({maxSize: REMEMBERED_TEXTS});
+  return t;
+});
 
 export default i18next;

@@ -43,7 +43,7 @@ const usePreviewSize = () => {
 
 export const ExportScreen = ({route}) => {
   const {item} = route.params;
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {format, paper, orientation, notes, table} = useExportOptions();
   const {status, linked, saved, damaged, retry} = useLinkedItems(item);
   const previewSize = usePreviewSize();
@@ -61,7 +61,7 @@ export const ExportScreen = ({route}) => {
   );
 
   const preparers = {
-    pdf: () => preparePdf({sheet, name, language: i18n.language}),
+    pdf: () => preparePdf({sheet, name, language}),
     png: onProgress =>
       preparePng({
         sheet,

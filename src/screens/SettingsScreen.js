@@ -14,12 +14,13 @@ import {LANGUAGES} from '../constants/enumerations';
 import {space} from '../constants/theme';
 import {useChoices} from '../hooks/useChoices';
 import {useTranslation} from '../hooks/useTranslation';
+import i18n from '../i18n';
 import {deleteAllData} from '../stores/libraryStore';
 import {changeSettings, useSettingsStore} from '../stores/settingsStore';
 import {showToast} from '../stores/toastStore';
 
 export const SettingsScreen = () => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useTranslation();
   const {defaultArena, defaultLevel} = useSettingsStore();
   const choices = useChoices();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -32,6 +33,7 @@ export const SettingsScreen = () => {
 
   const deleteAll = () =>
     deleteAllData().then(
+      // In the device's language, to which the app has just returned.
       () => showToast(i18n.t('settings.deletedAll')),
       () => showToast(t('library.deleteFailed')),
     );
@@ -44,7 +46,7 @@ export const SettingsScreen = () => {
           <ChipGroup
             label={t('settings.language')}
             options={languages}
-            value={i18n.language}
+            value={language}
             onChange={set('language')}
           />
         </Card>
