@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -12,6 +13,30 @@ import {useTranslation} from '../hooks/useTranslation';
 import {useSaveStore} from '../stores/saveQueue';
 import {Notice} from './Notice';
 
+// Apart, so that coming to the front redraws nothing else.
+const WhileInFront = ({barStyle}) => {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const saveFailed = useSaveStore(state => state.failed);
+  useEffect(() => {
+    if (isFocused) {
+      StatusBar.setBarStyle(barStyle);
+    }
+  }, [isFocused, barStyle]);
+
+  return (
+    saveFailed &&
+    isFocused && (
+      <Notice
+        role="alert"
+        tone="danger"
+        message={t('document.saveFailed')}
+        style={styles.notice}
+      />
+    )
+  );
+};
+
 /**
  * A screen's ground, safe area and keyboard avoidance. `stage` makes it dark,
  * `wide` lets it fill a large display, and `openBottom` leaves the bottom inset
@@ -23,10 +48,7 @@ export const Screen = ({
   openBottom = false,
   children,
 }) => {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const saveFailed = useSaveStore(state => state.failed);
   const palette = stage ? stageColours : colours;
   const padding = {
     paddingTop: insets.top,
@@ -40,18 +62,8 @@ export const Screen = ({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, {backgroundColor: palette.ground}]}>
-        {isFocused && (
-          <StatusBar barStyle={stage ? 'light-content' : 'dark-content'} />
-        )}
         <View style={[styles.fill, !wide && styles.column, padding]}>
-          {saveFailed && isFocused && (
-            <Notice
-              role="alert"
-              tone="danger"
-              message={t('document.saveFailed')}
-              style={styles.notice}
-            />
-          )}
+          <WhileInFront barStyle={stage ? 'light-content' : 'dark-content'} />
           {children}
         </View>
       </KeyboardAvoidingView>

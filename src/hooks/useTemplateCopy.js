@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import once from 'lodash/once';
 import {useEffect, useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
 import {planFromTemplate} from '../core/plans';
@@ -16,19 +17,19 @@ export const useTemplateCopy = template => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const draft = useMemo(
-    () => copyOf(planFromTemplate(template, t, uuid)),
+    () => once(() => copyOf(planFromTemplate(template, t, uuid))),
     [template, t],
   );
 
   useEffect(() => {
     const preload = () =>
-      navigation.preload('PlanEditor', {id: draft.id, draft});
+      navigation.preload('PlanEditor', {id: draft().id, draft: draft()});
     const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [navigation, draft]);
 
   return () => {
-    addItem(draft);
-    navigation.navigate('PlanEditor', {id: draft.id});
+    addItem(draft());
+    navigation.navigate('PlanEditor', {id: draft().id});
   };
 };

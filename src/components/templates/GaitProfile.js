@@ -1,24 +1,20 @@
+import mapValues from 'lodash/mapValues';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours} from '../../constants/theme';
 
 // Height tells the gaits apart without colour.
 const HEIGHT_PX = {walk: 6, trot: 13, canter: 20};
 
+const Block = memo(({gait, minutes}) => (
+  <View style={[styles[gait], {flexGrow: minutes}]} />
+));
+
 /** The shape of a lesson: one block per exercise, as wide as it is long. */
 export const GaitProfile = ({exercises, style}) => (
   <View aria-hidden style={[styles.profile, style]}>
     {exercises.map(({gait, minutes}, index) => (
-      <View
-        key={index}
-        style={[
-          styles.block,
-          {
-            flex: minutes,
-            height: HEIGHT_PX[gait],
-            backgroundColor: colours.gait[gait],
-          },
-        ]}
-      />
+      <Block key={index} gait={gait} minutes={minutes} />
     ))}
   </View>
 );
@@ -30,5 +26,9 @@ const styles = StyleSheet.create({
     gap: 2,
     height: HEIGHT_PX.canter,
   },
-  block: {borderRadius: 2},
+  ...mapValues(HEIGHT_PX, (height, gait) => ({
+    height,
+    borderRadius: 2,
+    backgroundColor: colours.gait[gait],
+  })),
 });
