@@ -54,6 +54,7 @@ export const DragList = ({
           data={ids}
           keyExtractor={String}
           renderItem={renderSlot}
+          strictMode
           initialNumToRender={6}
           maxToRenderPerBatch={6}
           // The row under the finger must stay mounted, however far it is dragged.

@@ -1,4 +1,5 @@
-import {useCallback, useState} from 'react';
+import isMatch from 'lodash/isMatch';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../constants/theme';
 import {
@@ -10,6 +11,7 @@ import {
   withPoint,
 } from '../../../core/routines';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useSettling} from '../../../hooks/useSettling';
 import {useTranslation} from '../../../hooks/useTranslation';
 import {Notice} from '../../Notice';
 import {RoutineArena} from '../RoutineArena';
@@ -41,10 +43,18 @@ export const PointPicker = ({
   });
   const [{slot, kind}, setPicking] = useState(() => opening(lastSlot));
   const showKind = useCallback(
-    value => setPicking(now => ({...now, kind: value})),
+    value => setPicking(picking => ({...picking, kind: value})),
     [],
   );
-  const points = offeredPoints(step, slot, kind, place);
+  // Every point is tried in turn, and a change to the step seldom alters the outcome.
+  const [now, settled] = useSettling({step, slot, kind, ...place});
+  const asked = isMatch(settled, {slot, kind, arena: place.arena})
+    ? settled
+    : now;
+  const points = useMemo(
+    () => offeredPoints(asked.step, asked.slot, asked.kind, asked),
+    [asked],
+  );
 
   const pick = name => {
     const changed = withPoint(step, slot, name, place);

@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRoutine} from '../../../hooks/useRoutine';
+import {useSettling} from '../../../hooks/useSettling';
 import {useTranslation} from '../../../hooks/useTranslation';
 import {EmptyState} from '../../EmptyState';
 import {DragList} from '../../dragList';
@@ -21,8 +22,7 @@ const NoSteps = () => {
   );
 };
 
-export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
-  const routine = useRoutine();
+const Steps = memo(({routine, selectedIndex, isMarked, panel, actions}) => {
   const {steps, ride} = routine;
   const list = useRef(null);
   const problems = useMemo(() => groupBy(ride.problems, 'stepIndex'), [ride]);
@@ -83,6 +83,13 @@ export const StepList = ({selectedIndex, isMarked, panel, actions}) => {
       )}
     </View>
   );
+});
+
+/** An edit made elsewhere, in a panel or by switching arena, shows there first. */
+export const StepList = props => {
+  const [now, settled] = useSettling({...props, routine: useRoutine()});
+  const lags = now.panel || now.routine.arena !== settled.routine.arena;
+  return <Steps {...(lags ? settled : now)} />;
 };
 
 const styles = StyleSheet.create({
