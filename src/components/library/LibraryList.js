@@ -131,6 +131,6 @@ export const LibraryList = memo(({rows, searchKey}) => {
 });
 
 const styles = StyleSheet.create({
-  list: {flex: 1, marginTop: space.md},
+  list: {flex: 1, marginTop: space.sm},
   content: {paddingBottom: CLEAR_OF_NEW_BUTTON_PX},
 });

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, Platform, StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Tappable} from '../Tappable';
@@ -80,7 +80,9 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     paddingHorizontal: space.lg,
-    paddingBottom: space.sm,
+    paddingVertical: space.xs,
+    // A browser can then repaint one row without visiting the others.
+    ...Platform.select({web: {contain: 'strict'}}),
   },
   card: {
     flex: 1,

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: space.lg,
-    bottom: space.sm,
+    bottom: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
