@@ -1,30 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radius, space} from '../../constants/theme';
-import {describeProblem, fixesFor} from '../../core/routines';
+import {describeProblem, fixesFor, patchOfFix} from '../../core/routines';
 import {usePatchRoutine} from '../../hooks/useRoutine';
+import {useSettling} from '../../hooks/useSettling';
 import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 
-const NO_FIXES = () => [];
-
 const Problem = ({problem, routine}) => {
   const {t} = useTranslation();
   const patch = usePatchRoutine();
-  // Finding a fix plans rides, so an edit shows its problems first and their buttons a moment later.
-  const findFixes = useCallback(
-    () => fixesFor(problem, routine, routine.ride),
-    [problem, routine],
-  );
-  const findShown = useDeferredValue(findFixes, NO_FIXES);
-  const fixes = useMemo(() => findShown(), [findShown]);
-  const apply = key => {
-    const fix = findFixes().find(each => each.key === key);
-    return fix && patch(fix.patch);
-  };
+  const fixes = fixesFor(problem, routine, routine.ride);
+  const stepId = routine.steps[problem.stepIndex].id;
+  const apply = key =>
+    patch(latest => patchOfFix(latest, {stepId, code: problem.code, key}));
   const tone = problem.blocking ? 'danger' : 'warning';
   const Icon = problem.blocking ? CircleAlert : Lightbulb;
 
@@ -56,14 +48,22 @@ const Problem = ({problem, routine}) => {
   );
 };
 
-/** A step's faults and advice, each with its one-tap fixes. */
-export const StepProblems = ({problems, routine, style}) => (
+const Problems = memo(({problems, routine, style}) => (
   <View style={[styles.list, style]}>
     {problems.map(problem => (
       <Problem key={problem.code} problem={problem} routine={routine} />
     ))}
   </View>
-);
+));
+
+/**
+ * A step's faults and advice, if it has `problems`, each with its one-tap fixes.
+ * Finding a fix plans rides, so a new problem follows its edit by a moment.
+ */
+export const StepProblems = props => {
+  const [now, settled] = useSettling(props);
+  return now.problems && settled.problems && <Problems {...settled} />;
+};
 
 const styles = StyleSheet.create({
   list: {gap: space.xs},

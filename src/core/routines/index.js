@@ -1,6 +1,6 @@
 export {MOVEMENT_GROUPS, movementSections, recentMovements} from './catalogue';
 export {fitted, slotsOf, withPoint} from './fitting';
-export {fixesFor} from './fixes';
+export {fixesFor, patchOfFix} from './fixes';
 export {
   describeWarning,
   freestyleWarnings,

@@ -27,7 +27,7 @@ const Row = ({
       aria-current={isSelected}
       onPress={() => onPress(place.index)}
       control={<RowHandle id={place.id} drag={place.drag} />}>
-      {trouble && <StepProblems {...trouble} style={styles.problems} />}
+      <StepProblems {...trouble} style={styles.problems} />
       {showsActions && (
         <StepActions index={place.index} actions={actions} onMenu={onMenu} />
       )}

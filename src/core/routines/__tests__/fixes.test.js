@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {ARENAS} from '../../../constants/enumerations';
 import {lettersOf, planRide, tappablePoints} from '../../dressage';
-import {fixesFor} from '..';
+import {fixesFor, patchOfFix} from '..';
 import {anyEnteredRoutine, codesOf, line, routineOf, wayOf} from './routines';
 
 const fixesOf = (routine, code) => {
@@ -150,6 +150,22 @@ test.each(
 )('$code is cleared by $key', ({code, key, routine}) =>
   expect(codesOf(fixed(routine, code, key))).toEqual([]),
 );
+
+describe('a fix tapped after a newer edit', () => {
+  const timed = line('working-trot', 'X C', {id: 'timed', customSec: 90});
+  const added = line('working-trot', 'A X', {id: 'added'});
+  const offered = {stepId: 'timed', code: 'custom-seconds', key: 'paceTime'};
+
+  test('keeps that edit', () => {
+    expect(patchOfFix(routineOf([added, timed]), offered)).toEqual({
+      steps: [added, {...timed, customSec: null}],
+    });
+  });
+
+  test('changes nothing once its step has gone', () => {
+    expect(patchOfFix(routineOf([added]), offered)).toEqual({});
+  });
+});
 
 test('no fix leaves its own problem, however jumbled the routine', () => {
   const jumbled = anyEnteredRoutine.chain(({steps}) =>
