@@ -47,6 +47,14 @@ describe.each(LANGUAGES.slice(1))('%s', language => {
   });
 });
 
+test.each(LANGUAGES)(
+  '%s keeps a distance on one line with its unit',
+  language => {
+    const canBreak = text => /\d c?m(?!\p{L})/u.test(text);
+    expect(Object.values(textsIn(language)).filter(canBreak)).toEqual([]);
+  },
+);
+
 test('every key that the code spells out exists', () => {
   const keys = readdirSync('src', {recursive: true})
     .filter(path => path.endsWith('.js') && !path.includes('__tests__'))
