@@ -1,26 +1,25 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {space} from '../constants/theme';
 import {useTranslation} from '../hooks/useTranslation';
 import {Chip} from './Chip';
 import {ChipGroup} from './ChipGroup';
 import {Sheet} from './Sheet';
 
+// Below this, the Library's four chips need less padding to share a line.
+const ROOMY_FROM_PX = 384;
+
 /** `filters` are `{key, label, options}`; `values` holds the chosen value by key. */
 export const FilterChips = memo(({filters, values, onChange}) => {
   const {t} = useTranslation();
   const [openKey, setOpenKey] = useState(null);
+  const isRoomy = useWindowDimensions().width >= ROOMY_FROM_PX;
   const open = filters.find(({key}) => key === openKey);
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.chips}>
+      <View style={styles.chips}>
         {filters.map(({key, label, options}) => {
           const chosen = options.find(({value}) => value === values[key]);
           return (
@@ -35,11 +34,11 @@ export const FilterChips = memo(({filters, values, onChange}) => {
               text={chosen?.label ?? label}
               selected={Boolean(chosen)}
               onPress={() => setOpenKey(key)}
-              style={styles.chip}
+              style={isRoomy ? styles.roomy : styles.tight}
             />
           );
         })}
-      </ScrollView>
+      </View>
       {open && (
         <Sheet title={open.label} onClose={() => setOpenKey(null)}>
           <ChipGroup
@@ -59,7 +58,12 @@ export const FilterChips = memo(({filters, values, onChange}) => {
 });
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, flexShrink: 0},
-  chips: {gap: 6, paddingHorizontal: space.lg},
-  chip: {paddingLeft: 14, paddingRight: 10},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    paddingHorizontal: space.lg,
+  },
+  roomy: {paddingLeft: space.md, paddingRight: space.sm},
+  tight: {paddingLeft: 10, paddingRight: 5, gap: 1},
 });

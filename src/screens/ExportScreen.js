@@ -30,7 +30,7 @@ import {prepareDesignFiles, preparePdf, preparePng} from '../services/export';
 
 // The top bar, the options and the action bar; the preview takes the rest.
 const CONTROLS_PX = 372;
-const LEAST_PREVIEW_PX = 280;
+const LEAST_PREVIEW_PX = 260;
 
 const usePreviewSize = () => {
   const {width, height} = useWindowDimensions();

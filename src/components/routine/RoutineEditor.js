@@ -92,7 +92,9 @@ export const RoutineEditor = ({request}) => {
           />
           {panel === 'library' && <MovementLibrary entry={entry} />}
           {panel === 'step' && (
-            <StepPanel entry={entry}>{!isWide && arena}</StepPanel>
+            <StepPanel entry={entry} isTall={isTall}>
+              {!isWide && arena}
+            </StepPanel>
           )}
         </View>
         {!panel && <PlayBar actions={actions} />}

@@ -10,7 +10,7 @@ import {useTranslation} from '../../hooks/useTranslation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 
-const Problem = ({problem, routine}) => {
+const Problem = ({problem, routine, fixesAbove}) => {
   const {t} = useTranslation();
   const patch = usePatchRoutine();
   const fixes = fixesFor(problem, routine, routine.ride);
@@ -23,7 +23,11 @@ const Problem = ({problem, routine}) => {
   return (
     <View
       testID={problem.blocking ? 'step-fault' : 'step-advice'}
-      style={[styles.box, {backgroundColor: colours[`${tone}Tint`]}]}>
+      style={[
+        styles.box,
+        fixesAbove && styles.upwards,
+        {backgroundColor: colours[`${tone}Tint`]},
+      ]}>
       <View style={styles.message}>
         <Icon size={18} color={colours[tone]} aria-hidden />
         <AppText variant="caption" tone={tone} style={styles.text}>
@@ -48,10 +52,10 @@ const Problem = ({problem, routine}) => {
   );
 };
 
-const Problems = memo(({problems, routine, style}) => (
+const Problems = memo(({problems, style, ...rest}) => (
   <View style={[styles.list, style]}>
     {problems.map(problem => (
-      <Problem key={problem.code} problem={problem} routine={routine} />
+      <Problem key={problem.code} problem={problem} {...rest} />
     ))}
   </View>
 ));
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.field,
   },
+  upwards: {flexWrap: 'wrap-reverse'},
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  above: {top: -CUE_PX / 2},
+  // Clear of the first line in view.
+  above: {top: -CUE_PX / 2 - space.xs},
   below: {bottom: -CUE_PX / 2},
   line: {
     position: 'absolute',

@@ -44,7 +44,11 @@ const Buttons = memo(({isWhole, index, actions}) => {
  * One step's fields. The picker (`children`) and the buttons stand at the foot,
  * under the thumb, and so stay still when a field appears above them.
  */
-export const StepPanel = ({entry: {step, index, actions}, children}) => {
+export const StepPanel = ({
+  entry: {step, index, actions},
+  isTall,
+  children,
+}) => {
   const {t} = useTranslation();
   const routine = useRoutine();
   const {ride} = routine;
@@ -102,7 +106,12 @@ export const StepPanel = ({entry: {step, index, actions}, children}) => {
         urgent={planned?.sound === false}
         notices={
           problems.length > 0 && (
-            <StepProblems problems={problems} routine={routine} />
+            <StepProblems
+              problems={problems}
+              routine={routine}
+              // A small phone shows only the foot of a notice, and a fix alone explains nothing.
+              fixesAbove={!isTall && planned.sound}
+            />
           )
         }>
         {step.movementKey === 'custom' && (
