@@ -10,6 +10,7 @@ import {
   isAtStepEnd,
   nextStepSec,
   previousStepSec,
+  readerOf,
   resumeSec,
 } from '../core/playback';
 import {tick} from '../services/haptics';
@@ -88,13 +89,14 @@ export const usePlayback = (ride, startStepIndex) => {
     loop: mode === 'loop',
     withinStepOf: mode === 'ride' ? null : ride,
   });
+  const readRide = readerOf(ride);
   const stepIndex = useSampled(() => {
     'worklet';
-    return stepIndexAt(ride, sec.value);
+    return stepIndexAt(readRide(), sec.value);
   });
   const atStepEnd = useSampled(() => {
     'worklet';
-    return !playing && isAtStepEnd(ride, sec.value);
+    return !playing && isAtStepEnd(readRide(), sec.value);
   });
   const ended = atStepEnd && stepIndex === ride.steps.length - 1;
 

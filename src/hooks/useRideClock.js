@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {useFrameCallback, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {advanceClock, stepSpan} from '../core/playback';
+import {advanceClock, readerOf, stepSpan} from '../core/playback';
 
 /**
  * A clock that runs on the UI thread from `startSec` to `endSec`, or only through the current
@@ -19,13 +19,14 @@ export const useRideClock = ({
 }) => {
   const sec = useSharedValue(initialSec);
   const [playing, setPlaying] = useState(false);
+  const readRide = withinStepOf && readerOf(withinStepOf);
 
   // A new callback is registered afresh and misses a frame, so it must outlive renders.
   const onFrame = useCallback(
     ({timeSincePreviousFrame}) => {
       'worklet';
-      const span = withinStepOf
-        ? stepSpan(withinStepOf, sec.value)
+      const span = readRide
+        ? stepSpan(readRide(), sec.value)
         : {startSec, endSec};
       const elapsedSec = ((timeSincePreviousFrame ?? 0) / 1000) * speed;
       const next = advanceClock(sec.value, elapsedSec, span, loop);
@@ -34,7 +35,7 @@ export const useRideClock = ({
         scheduleOnRN(setPlaying, false);
       }
     },
-    [sec, startSec, endSec, speed, loop, withinStepOf],
+    [sec, startSec, endSec, speed, loop, readRide],
   );
   const frames = useFrameCallback(onFrame, false);
   useEffect(() => frames.setActive(playing), [frames, playing]);

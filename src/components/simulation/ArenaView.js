@@ -4,7 +4,7 @@ import {useDerivedValue} from 'react-native-reanimated';
 
 import {palettes} from '../../constants/stageTheme';
 import {arenaLayers, fitArena, linesAround} from '../../core/drawing';
-import {arenaScene} from '../../core/playback';
+import {arenaScene, readerOf} from '../../core/playback';
 import {Drawing} from '../arena';
 import {Ghosts} from './Ghosts';
 import {MovingHorse} from './MovingHorse';
@@ -48,8 +48,9 @@ export const ArenaView = memo(
       lines: linesAround(ride, stepIndex, showsAhead),
       activePoints: [from, via, to],
     });
+    const readRide = readerOf(ride);
     const scene = useDerivedValue(() =>
-      arenaScene(ride, sec.value, projection),
+      arenaScene(readRide(), sec.value, projection),
     );
     return (
       <View

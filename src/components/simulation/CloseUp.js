@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDerivedValue, useReducedMotion} from 'react-native-reanimated';
 
 import {palettes} from '../../constants/stageTheme';
-import {closeUpCamera, closeUpScene} from '../../core/playback';
+import {closeUpCamera, closeUpScene, readerOf} from '../../core/playback';
 import {CloseUpGround} from './CloseUpGround';
 import {LetterBadge} from './LetterBadge';
 import {MovingHorse} from './MovingHorse';
@@ -44,7 +44,10 @@ export const CloseUp = memo(
         }),
       [arena, widthPx, heightPx, pxPerM, covered, seenFrom, steady],
     );
-    const scene = useDerivedValue(() => closeUpScene(ride, sec.value, camera));
+    const readRide = readerOf(ride);
+    const scene = useDerivedValue(() =>
+      closeUpScene(readRide(), sec.value, camera),
+    );
     return (
       <View
         aria-hidden

@@ -4,6 +4,7 @@ import {useDerivedValue} from 'react-native-reanimated';
 import {palettes} from '../../constants/stageTheme';
 import {HEAD_ON_BOX_MM, drawHeadOn, headOnLayers} from '../../core/drawing';
 import {poseAt} from '../../core/dressage';
+import {readerOf} from '../../core/playback';
 import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {MovingLayers} from './MovingLayers';
 
@@ -16,8 +17,9 @@ const INSIDE_LEGS_CROSS = ['shoulder-fore', 'shoulder-in', 'leg-yield'];
 export const HeadOn = memo(({ride, sec, lateralKey, side, gait, widthPx}) => {
   const facingHorse = SIDEWAYS.includes(lateralKey);
   const drawnSec = useCoarseSec(sec, REDRAWS_PER_SEC, 0.5);
+  const readRide = readerOf(ride);
   const drawing = useDerivedValue(() => ({
-    paths: drawHeadOn(poseAt(ride, drawnSec.value), facingHorse),
+    paths: drawHeadOn(poseAt(readRide(), drawnSec.value), facingHorse),
   }));
   const leftCrosses =
     INSIDE_LEGS_CROSS.includes(lateralKey) === (side === 'left');

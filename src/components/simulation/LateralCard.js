@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {radius, space, stageColours} from '../../constants/theme';
 import {lateralAt} from '../../core/dressage';
+import {readerOf} from '../../core/playback';
 import {useSampled} from '../../hooks/useSampled';
 import {useTranslation} from '../../hooks/useTranslation';
 import {HeadOn} from './HeadOn';
@@ -14,10 +15,11 @@ export const LateralCard = ({ride, sec, playing, stepIndex, box}) => {
   const measuredSec = useDerivedValue(() =>
     Math.max(playing ? Math.floor(sec.value) : sec.value, visibleSec),
   );
+  const readRide = readerOf(ride);
   // As text, so that React hears nothing while the figures hold.
   const measured = useSampled(() => {
     'worklet';
-    const lateral = lateralAt(ride, measuredSec.value);
+    const lateral = lateralAt(readRide(), measuredSec.value);
     return (
       lateral &&
       JSON.stringify({

@@ -10,7 +10,7 @@ import {
   horseLayers,
 } from '../../core/drawing';
 import {poseAt} from '../../core/dressage';
-import {saluteAt} from '../../core/playback';
+import {readerOf, saluteAt} from '../../core/playback';
 import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {useSampled} from '../../hooks/useSampled';
 import {MovingLayers} from './MovingLayers';
@@ -29,8 +29,9 @@ export const MovingHorse = memo(
       return saluteAt(salutes, sec.value);
     });
     const bodySec = useCoarseSec(sec, BODY_REDRAWS_PER_SEC);
+    const readRide = readerOf(ride);
     const body = useDerivedValue(() =>
-      drawHorse(poseAt(ride, bodySec.value), detail, salute),
+      drawHorse(poseAt(readRide(), bodySec.value), detail, salute),
     );
     const gait = useSampled(() => {
       'worklet';

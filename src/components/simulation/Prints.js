@@ -4,6 +4,7 @@ import {G} from 'react-native-svg';
 
 import {palettes} from '../../constants/stageTheme';
 import {HOOVES, MM_PER_M, printPaths, rescale} from '../../core/drawing';
+import {readerOf} from '../../core/playback';
 import {useCoarseSec} from '../../hooks/useCoarseSec';
 import {MovingPath} from './MovingPath';
 
@@ -13,8 +14,9 @@ const REDRAWS_PER_SEC = 6;
 export const Prints = memo(({ride, sec, projection}) => {
   const inMm = useMemo(() => rescale(projection, MM_PER_M), [projection]);
   const drawnSec = useCoarseSec(sec, REDRAWS_PER_SEC);
+  const readRide = readerOf(ride);
   const drawing = useDerivedValue(() => ({
-    paths: printPaths(ride, drawnSec.value, inMm),
+    paths: printPaths(readRide(), drawnSec.value, inMm),
   }));
   return (
     <G transform={`scale(${projection.pxPerM / MM_PER_M})`}>

@@ -6,6 +6,7 @@ export {
   resumeSec,
   stepSpan,
 } from './clock';
+export {readerOf} from './readerOf';
 export {musicSectionAt, timelineMarks} from './timeline';
 export {
   BADGE_PX,

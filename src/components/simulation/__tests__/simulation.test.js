@@ -71,8 +71,7 @@ beforeAll(async () => {
 });
 beforeEach(() => trigger.mockClear());
 
-it('hands the UI thread nothing but worklets', () => {
-  start();
+const functionsHanded = () => {
   const seen = new Set();
   const isForTheJsThread = each =>
     each === scheduleOnRN || /dispatchSetState/.test(each.name);
@@ -86,9 +85,15 @@ it('hands the UI thread nothing but worklets', () => {
       each.__closure?.forEach(visit);
     }
   };
+  mockHanded.length = 0;
+  start();
   mockHanded.forEach(visit);
-  const names = [...seen].map(each => each.name);
-  expect(names).toEqual(
+  return [...seen];
+};
+
+it('hands the UI thread nothing but worklets', () => {
+  const handed = functionsHanded();
+  expect(handed.map(each => each.name)).toEqual(
     expect.arrayContaining([
       'poseAt',
       'drawHeadOn',
@@ -96,7 +101,12 @@ it('hands the UI thread nothing but worklets', () => {
       'transformOf',
     ]),
   );
-  expect([...seen].filter(each => !each.__workletHash)).toEqual([]);
+  expect(handed.filter(each => !each.__workletHash)).toEqual([]);
+});
+
+it('hands the UI thread one copy of the ride', () => {
+  const holdsRide = each => each.__closure?.some(value => value?.runs);
+  expect(functionsHanded().filter(holdsRide)).toHaveLength(1);
 });
 
 it('animates only the SVG props that phones can', () => {
