@@ -52,3 +52,6 @@ export const poseOf = async (page, name) => {
   await button(page, 'Close').tap();
   return pose.map(Number);
 };
+
+export const heading = (page, name) =>
+  page.getByRole('heading', {name, exact: true});

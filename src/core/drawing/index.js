@@ -26,7 +26,7 @@ export {
   placeHorse,
 } from './horse';
 export {arrowHeadPath, dotPath, linePath, periodIn, pillPath} from './paths';
-export {createProjection, project, rescale, rotationDeg} from './projection';
+export {createProjection, project, rescale} from './projection';
 export {centredText, strokedPath} from './shapes';
 export {HOOVES} from '../dressage/horse';
 export {MM_PER_M} from './skeleton';

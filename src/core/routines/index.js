@@ -17,7 +17,6 @@ export {
   pacesOf,
   spliceSteps,
   stepAfter,
-  travels,
   withGait,
   withMovement,
 } from './nextStep';

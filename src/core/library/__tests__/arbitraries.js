@@ -54,7 +54,7 @@ const itemOf = (kind, fields) =>
     )
     .map(parseItem);
 
-export const anyCourse = itemOf('course', {
+const anyCourse = itemOf('course', {
   arenaWidthM: fc.integer({min: 10, max: 100}),
   arenaLengthM: fc.integer({min: 20, max: 150}),
   surface: text(40),
