@@ -17,7 +17,15 @@ export const useRowSwipe = ({rows, rowHeightPx, revealPx}) => {
 
   const {config, ...swipe} = useMemo(() => {
     const shiftPx = new Animated.Value(0);
-    const list = {scrollPx: 0, widthPx: 0, touchedId: null};
+    const list = {scrollPx: 0, widthPx: 0, touchPx: 0};
+    // Asked again as a swipe starts: a finger that stops a fling lands before its last report.
+    const touchedId = () => {
+      const now = latest.current;
+      const index = Math.floor(
+        (list.scrollPx + list.touchPx) / now.rowHeightPx,
+      );
+      return now.rows[index]?.id ?? null;
+    };
     const settle = (toValue, onEnd) =>
       Animated.timing(shiftPx, {
         toValue,
@@ -44,18 +52,16 @@ export const useRowSwipe = ({rows, rowHeightPx, revealPx}) => {
         failOffsetY: [-START_PX, START_PX],
         onBegin: ({x, y}) => {
           const now = latest.current;
-          list.touchedId =
-            now.rows[Math.floor((list.scrollPx + y) / now.rowHeightPx)]?.id ??
-            null;
+          list.touchPx = y;
           const isOnActions =
-            list.touchedId === now.swipedId && x > list.widthPx - revealPx;
+            touchedId() === now.swipedId && x > list.widthPx - revealPx;
           if (now.swipedId && !isOnActions) {
             close();
           }
         },
         onActivate: () => {
           shiftPx.setValue(0);
-          setSwipedId(list.touchedId);
+          setSwipedId(touchedId());
         },
         onUpdate: ({translationX}) =>
           shiftPx.setValue(clamp(translationX, -revealPx, 0)),

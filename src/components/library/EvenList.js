@@ -1,10 +1,12 @@
 import {Fragment, useImperativeHandle, useRef} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {recycledIndexes} from '../../core/library';
 import {useRested} from '../../hooks/useRested';
 import {useRowWindow} from '../../hooks/useRowWindow';
 
 const REST_MS = 300;
+// In a browser each report forces a layout, and a last one always follows where scrolling ends.
+const SCROLL_REPORT_MS = Platform.select({web: 45, default: 16});
 
 // Apart from the ScrollView, which scrolling then need not redraw.
 const RowsNearView = ({ref, rows, rowPx, renderRow}) => {
@@ -48,7 +50,7 @@ export const EvenList = ({
   return (
     <ScrollView
       ref={scroll}
-      scrollEventThrottle={16}
+      scrollEventThrottle={SCROLL_REPORT_MS}
       // A screen under another one measures nothing in a browser.
       onLayout={event => {
         if (event.nativeEvent.layout.height) {

@@ -9,20 +9,30 @@ import {SwipeActions} from './SwipeActions';
 import {describeRow} from './describeRow';
 import {KIND_ICONS} from './kindIcons';
 
+// A browser gives each positioned box a layer, and searches them all in every scrolling frame.
+const {unlayered} = StyleSheet.create({
+  unlayered: {...Platform.select({web: {position: 'static', zIndex: 'auto'}})},
+});
+
 // Shared elements, so that React skips them when a row shows another item.
 const markOf = memoize(kind => {
   const Icon = KIND_ICONS[kind] ?? TriangleAlert;
   const colour = colours.kind[kind] ?? colours.danger;
   return (
     <>
-      <View style={[styles.bar, {backgroundColor: colour}]} />
+      <View style={[styles.bar, unlayered, {backgroundColor: colour}]} />
       <Icon size={22} color={colour} aria-hidden />
     </>
   );
 });
 // As text, it costs a new row a quarter of the views that an icon would.
 const MORE_ICON = (
-  <AppText variant="caption" tone="muted" allowFontScaling={false} aria-hidden>
+  <AppText
+    variant="caption"
+    tone="muted"
+    allowFontScaling={false}
+    aria-hidden
+    style={unlayered}>
     •••
   </AppText>
 );
@@ -46,18 +56,22 @@ export const LibraryRow = memo(
             label={[title, kind, goal, facts].filter(Boolean).join(', ')}
             // A mouse swipe ends in a click, which must not open the item.
             onPress={() => !shiftPx && actions.open(row)}
-            style={styles.target}>
+            style={[styles.target, unlayered]}>
             {markOf(row.kind)}
-            <View style={styles.words}>
-              <AppText variant="strong" numberOfLines={1}>
+            <View style={[styles.words, unlayered]}>
+              <AppText variant="strong" numberOfLines={1} style={unlayered}>
                 {title}
               </AppText>
               {goal ? (
-                <AppText variant="caption" numberOfLines={1}>
+                <AppText variant="caption" numberOfLines={1} style={unlayered}>
                   {goal}
                 </AppText>
               ) : null}
-              <AppText variant="caption" tone="muted" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                tone="muted"
+                numberOfLines={1}
+                style={unlayered}>
                 {facts}
               </AppText>
             </View>
@@ -65,7 +79,7 @@ export const LibraryRow = memo(
           <Tappable
             label={t('library.actions', {title})}
             onPress={() => actions.showMenu(row)}
-            style={styles.more}>
+            style={[styles.more, unlayered]}>
             {MORE_ICON}
           </Tappable>
         </Animated.View>
